@@ -1,0 +1,49 @@
+import { defineConfig } from "@playwright/test";
+
+import { findChromium, PHONE_DENSITY } from "./tools/chromium";
+
+const APP_URL = "http://127.0.0.1:4171";
+const HARNESS_URL = "http://127.0.0.1:4172";
+const WEB_EXPORTS = [
+  { directory: "build/web/app", url: APP_URL },
+  { directory: "build/web/harness", url: HARNESS_URL },
+];
+
+const executablePath = findChromium();
+
+export default defineConfig({
+  outputDir: "build/playwright",
+  reporter: "list",
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: true,
+  fullyParallel: true,
+  webServer: WEB_EXPORTS.map(({ directory, url }) => ({
+    command: `serve ${directory} --single --no-clipboard --listen tcp://${new URL(url).host}`,
+    env: { NO_UPDATE_CHECK: "1" },
+    url,
+    reuseExistingServer: !process.env.CI,
+  })),
+  projects: [
+    {
+      name: "app",
+      testDir: "e2e/app",
+      use: {
+        baseURL: APP_URL,
+        viewport: { width: 412, height: 915 },
+        locale: "en-GB",
+        launchOptions: { executablePath },
+      },
+    },
+    {
+      name: "renderer",
+      testDir: "e2e/renderer",
+      use: {
+        baseURL: HARNESS_URL,
+        // An emulated fractional deviceScaleFactor draws seams that a real display does not have.
+        viewport: null,
+        launchOptions: { executablePath, args: [`--force-device-scale-factor=${PHONE_DENSITY}`] },
+      },
+    },
+  ],
+});
