@@ -69,17 +69,22 @@ export class FakeOverlay implements EdgeOverlay {
       turnedOffFromNotification: new Set(),
       displayChanged: new Set(),
     };
+  private isAppInForeground = true;
 
   constructor(
     private readonly lifecycle: FakeAppLifecycle,
     private displayInfo: DisplayInfo,
   ) {
     this.device.subscribe((state, previousState) => {
+      // The native side ignores permission changes while the light is off.
+      const remainsOff = !state.isServiceRunning && !previousState.isServiceRunning;
+      if (remainsOff && state.permissions !== previousState.permissions) return;
       const report = selectStatusReport(state);
       if (isEqual(report, selectStatusReport(previousState))) return;
       for (const listener of this.listeners.statusChanged) listener(report);
     });
     lifecycle.addForegroundListener((isForeground) => {
+      this.isAppInForeground = isForeground;
       if (isForeground) this.startServiceIfEnabled();
       else this.device.setState({ draftLook: null });
     });
@@ -102,7 +107,7 @@ export class FakeOverlay implements EdgeOverlay {
 
   async previewDraft(look: Look | null): Promise<void> {
     this.calls.push({ method: "previewDraft", look });
-    this.device.setState({ draftLook: look });
+    if (this.isAppInForeground) this.device.setState({ draftLook: look });
   }
 
   async canDraw(): Promise<boolean> {
@@ -187,9 +192,13 @@ export class FakeOverlay implements EdgeOverlay {
     if (!state.overlayEnabled || !state.permissions.drawOverApps || state.isServiceRunning) {
       this.device.setState(state);
     } else if (state.refusesServiceStart) {
-      this.device.setState({ ...state, overlayEnabled: false, hasStartFailed: true });
+      this.device.setState({
+        ...state,
+        overlayEnabled: !this.isAppInForeground,
+        hasStartFailed: true,
+      });
     } else {
-      this.device.setState({ ...state, isServiceRunning: true });
+      this.device.setState({ ...state, isServiceRunning: true, hasStartFailed: false });
     }
   }
 
