@@ -1,0 +1,106 @@
+import { range } from "es-toolkit";
+
+import { getCirclePoint } from "../geometry/perimeter";
+import { clipPolygon } from "../geometry/polygon";
+import type { Point } from "../geometry/types";
+import { interpolateLinearly, roundValue } from "../timeline/numbers";
+import { roundToPixel, translatePoint } from "./raster";
+import type { Circle, Wedge } from "./scene";
+import type { PathRange } from "./slidingGradient";
+
+/**
+ * Maps `pathRange` to the angles from `startAngle` to `endAngle`. SVG has no angular gradient, so
+ * each wedge approximates it with a linear one, which is exact at `radius`.
+ */
+export type Sweep = Circle & {
+  startAngle: number;
+  endAngle: number;
+  pathRange: PathRange;
+  wedgeCount: number;
+};
+
+/** Covers a pixel's diagonal, so that no pixel on a boundary is only partly filled. */
+const OVERLAP_TEXEL_COUNT = 1.5;
+
+/** Wedge n spans the values n to n + 1 of `wedgeIndex`. */
+function getAngle(sweep: Sweep, wedgeIndex: number): number {
+  return interpolateLinearly(sweep.startAngle, sweep.endAngle, wedgeIndex / sweep.wedgeCount);
+}
+
+/** Returns the unit vector in the direction of travel at `angle`. */
+function getTangent(sweep: Sweep, angle: number): Point {
+  const sign = Math.sign(sweep.endAngle - sweep.startAngle);
+  return { x: sign * Math.cos(angle), y: sign * Math.sin(angle) };
+}
+
+/** Expresses `polygon` on the gradient's axis, so that all wedges can share one gradient. */
+function createWedge(sweep: Sweep, wedgeIndex: number, polygon: Point[]): Wedge {
+  const { center, radius, pathRange, wedgeCount } = sweep;
+  const wedgeLength = (pathRange.end - pathRange.start) / wedgeCount;
+  const wedgeAngle = Math.abs(sweep.endAngle - sweep.startAngle) / wedgeCount;
+  const scale = (2 * radius * Math.sin(wedgeAngle / 2)) / wedgeLength;
+  const tangent = getTangent(sweep, getAngle(sweep, wedgeIndex + 0.5));
+  const middleDistance = pathRange.start + (wedgeIndex + 0.5) * wedgeLength;
+  const origin = translatePoint(center, tangent, -middleDistance * scale);
+
+  const coordinates = polygon.map((point) => {
+    const x = point.x - origin.x;
+    const y = point.y - origin.y;
+    const distance = (x * tangent.x + y * tangent.y) / scale;
+    return `${roundValue(distance)} ${roundValue(y * tangent.x - x * tangent.y)}`;
+  });
+  return {
+    pathData: `M${coordinates.join("L")}Z`,
+    matrix: [scale * tangent.x, scale * tangent.y, -tangent.y, tangent.x, origin.x, origin.y],
+  };
+}
+
+/** Covers the band from `innerRadius` to `outerRadius` with wedges that need an opaque fill. */
+export function createOverlappingWedges(
+  sweep: Sweep,
+  { innerRadius, outerRadius }: { innerRadius: number; outerRadius: number },
+  texelLength: number,
+): Wedge[] {
+  const overlap = OVERLAP_TEXEL_COUNT * texelLength;
+  const halfWedgeAngle = (sweep.endAngle - sweep.startAngle) / sweep.wedgeCount / 2;
+  const radii = [
+    Math.max(innerRadius - overlap, 0),
+    (outerRadius + overlap) / Math.cos(halfWedgeAngle),
+  ];
+  const getBoundary = (wedgeIndex: number, shift: number): Point[] => {
+    const angle = getAngle(sweep, wedgeIndex);
+    return radii.map((radius) =>
+      translatePoint(getCirclePoint(sweep.center, radius, angle), getTangent(sweep, angle), shift),
+    );
+  };
+
+  // Each wedge extends under the one behind it, which is drawn later.
+  return range(sweep.wedgeCount)
+    .map((wedgeIndex) => {
+      const endShift = wedgeIndex === sweep.wedgeCount - 1 ? overlap : 0;
+      const endBoundary = getBoundary(wedgeIndex + 1, endShift).reverse();
+      return createWedge(sweep, wedgeIndex, [...getBoundary(wedgeIndex, -overlap), ...endBoundary]);
+    })
+    .reverse();
+}
+
+/**
+ * Cuts `outline` into wedges along pixel rows and columns. No pixel belongs to two of them, so a
+ * translucent fill has no antialiasing seam and needs no mask.
+ */
+export function createAbuttingWedges(sweep: Sweep, outline: Point[], density: number): Wedge[] {
+  const polygons: Point[][] = [];
+  let remainder = outline;
+  for (const wedgeIndex of range(1, sweep.wedgeCount)) {
+    const angle = getAngle(sweep, wedgeIndex);
+    const tangent = getTangent(sweep, angle);
+    const axis = Math.abs(tangent.x) > Math.abs(tangent.y) ? "x" : "y";
+    const limit = roundToPixel(getCirclePoint(sweep.center, sweep.radius, angle)[axis], density);
+    const sign = Math.sign(tangent[axis]);
+    polygons.push(clipPolygon(remainder, { axis, limit, sign: -sign }));
+    remainder = clipPolygon(remainder, { axis, limit, sign });
+  }
+  return [...polygons, remainder].flatMap((polygon, wedgeIndex) =>
+    polygon.length === 0 ? [] : [createWedge(sweep, wedgeIndex, polygon)],
+  );
+}
