@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Stop } from "react-native-svg";
 
 import type { RgbColor } from "../look/colors";
+import { subdivideStops } from "../timeline/gradients";
 import type { AlphaProfile, GradientStop } from "../timeline/timeline";
 import { getProfileRadius } from "./strokeContext";
 
@@ -9,7 +10,8 @@ export const BLACK: RgbColor = { red: 0, green: 0, blue: 0 };
 
 // Gradients read their children's props directly, so these functions cannot be components.
 export function renderStops(stops: GradientStop[]): ReactElement[] {
-  return stops.map(({ offset, red, green, blue, alpha }, index) => (
+  // Android interpolates premultiplied colors, unlike SVG and the timeline.
+  return subdivideStops(stops).map(({ offset, red, green, blue, alpha }, index) => (
     <Stop
       key={index}
       offset={offset}
