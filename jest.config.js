@@ -6,6 +6,8 @@ const UNTRANSPILED_PACKAGES = [
   "@gorhom",
   "reanimated-color-picker",
   "standard-navigation",
+  "p-limit",
+  "yocto-queue",
 ];
 
 module.exports = {

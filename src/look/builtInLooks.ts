@@ -1,8 +1,6 @@
-import type { Appearance, Calibration, Look } from "./look";
+import type { Calibration, Look, LookSummary } from "./look";
 
-export type BuiltInLook = Appearance & Pick<Look, "id" | "name">;
-
-export const DEFAULT_LOOK: BuiltInLook = {
+export const DEFAULT_LOOK: LookSummary = {
   id: "76213ef8-3647-4b95-9426-c8fc0f1d646a",
   name: "Comet tail",
   effect: "comet",
@@ -15,7 +13,7 @@ export const DEFAULT_LOOK: BuiltInLook = {
 };
 
 /** `appstate.v1` refers to these ids, so they never change. */
-export const BUILT_IN_LOOKS: readonly BuiltInLook[] = [
+export const BUILT_IN_LOOKS: readonly LookSummary[] = [
   {
     id: "1e7280b2-1c09-44b2-b1ec-69cbb9e50462",
     name: "Voltage",
@@ -141,6 +139,6 @@ export const BUILT_IN_LOOKS: readonly BuiltInLook[] = [
 ];
 
 /** Completes `builtInLook` with the corners and camera hole in `calibration`. */
-export function resolveBuiltInLook(builtInLook: BuiltInLook, calibration: Calibration): Look {
+export function resolveBuiltInLook(builtInLook: LookSummary, calibration: Calibration): Look {
   return { ...builtInLook, ...calibration, builtIn: true, createdAt: 0, updatedAt: 0 };
 }

@@ -3,10 +3,12 @@ export const HEX_COLOR_PATTERN = /^#[0-9A-F]{6}$/;
 /** Channels are 0 to 255. */
 export type RgbColor = { red: number; green: number; blue: number };
 
-/** Trims and upper-cases `text` and gives it a leading `#`. The result may still be invalid. */
+/** Trims and upper-cases `text` and gives it one leading `#`. The result may still be invalid. */
 export function normalizeHexColor(text: string): string {
-  const upperCaseText = text.trim().toUpperCase();
-  return upperCaseText.startsWith("#") ? upperCaseText : `#${upperCaseText}`;
+  return `#${text
+    .replace(/^[\s#]+/, "")
+    .trim()
+    .toUpperCase()}`;
 }
 
 export function isHexColor(text: string): boolean {

@@ -11,7 +11,7 @@ function createRangeSchema({ min, max }: NumericRange): z.ZodNumber {
   return z.number().min(min).max(max);
 }
 
-const appearanceSchema = z.object({
+export const appearanceSchema = z.object({
   effect: z.enum(EFFECTS),
   colors: z.array(z.string().regex(HEX_COLOR_PATTERN)).min(MIN_COLOR_COUNT).max(MAX_COLOR_COUNT),
   speed: createRangeSchema(SETTING_RANGES.speed).int(),
@@ -30,7 +30,7 @@ export const calibrationSchema = z.object({
   holeRadius: createRangeSchema(SETTING_RANGES.holeRadius),
 });
 
-export const lookSettingsSchema = appearanceSchema.extend(calibrationSchema.shape);
+const lookSettingsSchema = appearanceSchema.extend(calibrationSchema.shape);
 
 export const lookSchema = lookSettingsSchema.extend({
   id: z.string().min(1),
@@ -50,3 +50,6 @@ export type Calibration = z.infer<typeof calibrationSchema>;
 export type LookSettings = z.infer<typeof lookSettingsSchema>;
 
 export type Look = z.infer<typeof lookSchema>;
+
+/** The part of a look that does not depend on the device. */
+export type LookSummary = Appearance & Pick<Look, "id" | "name">;

@@ -4,6 +4,9 @@ export type NameError = "empty" | "tooLong";
 
 const LINE_BREAK_OR_TAB_PATTERN = /[\t\n\r\u2028\u2029]+/g;
 
+/** At most three digits, so that a year in a name is not taken for a copy number. */
+const COPY_SUFFIX_PATTERN = / \(\d{1,3}\)$/;
+
 /** White space, zero-width characters, direction marks and variation selectors have no glyph. */
 const BLANK_NAME_PATTERN = /^(?:[\s\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\u3164]|\uFE0F)*$/;
 
@@ -23,9 +26,10 @@ export function getNameError(name: string): NameError | null {
   return null;
 }
 
-function appendCopyNumber(name: string, copyNumber: number): string {
+function setCopyNumber(name: string, copyNumber: number): string {
   const suffix = ` (${copyNumber})`;
-  const baseCodePoints = Array.from(name).slice(0, MAX_NAME_LENGTH - suffix.length);
+  const baseName = name.replace(COPY_SUFFIX_PATTERN, "");
+  const baseCodePoints = Array.from(baseName).slice(0, MAX_NAME_LENGTH - suffix.length);
   return baseCodePoints.join("").trimEnd() + suffix;
 }
 
@@ -34,7 +38,7 @@ export function createUniqueName(name: string, existingNames: readonly string[])
   const lowerCaseNames = new Set(existingNames.map((existingName) => existingName.toLowerCase()));
   let uniqueName = name;
   for (let copyNumber = 2; lowerCaseNames.has(uniqueName.toLowerCase()); copyNumber++) {
-    uniqueName = appendCopyNumber(name, copyNumber);
+    uniqueName = setCopyNumber(name, copyNumber);
   }
   return uniqueName;
 }
