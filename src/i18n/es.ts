@@ -1,0 +1,186 @@
+import type { Translation } from "./translation";
+
+export const es: Translation = {
+  "app.name": "Rimlight",
+
+  "action.apply": "Aplicar",
+  "action.back": "Atrás",
+  "action.cancel": "Cancelar",
+  "action.close": "Cerrar",
+  "action.delete": "Eliminar",
+  "action.discard": "Descartar",
+  "action.done": "Listo",
+  "action.duplicate": "Duplicar",
+  "action.keepEditing": "Seguir editando",
+  "action.openSettings": "Abrir ajustes",
+  "action.rename": "Cambiar nombre",
+  "action.retry": "Reintentar",
+  "action.save": "Guardar",
+  "action.saveAsNew": "Guardar como",
+  "action.decrease": "Reducir {{name}}",
+  "action.increase": "Aumentar {{name}}",
+
+  "unit.dp": "{{value, number}} dp",
+  "unit.percent": "{{value, number}} %",
+
+  "effect.title": "Efecto",
+  "effect.comet": "Cometa",
+  "effect.twin": "Dúo",
+  "effect.bolt": "Rayo",
+  "effect.pulse": "Pulso",
+  "effect.flow": "Flujo",
+  "effect.steady": "Fijo",
+  "effect.burnIn": "Una luz fija encendida durante horas puede marcar una pantalla OLED.",
+
+  "look.edited": "Editado",
+  "look.summary_one": "{{effect}} · {{count}} color",
+  "look.summary_other": "{{effect}} · {{count}} colores",
+
+  "home.activeLook": "Estilo activo",
+  "home.lookPosition": "{{name}}, {{position}} de {{total}}",
+  "home.hint": "Desliza para cambiar · Mantén para probar",
+  "home.showLauncher": "Ver en una pantalla de inicio",
+  "home.hideLauncher": "Cerrar la vista de la pantalla de inicio",
+
+  "overlay.title": "Luz en todas partes",
+  "overlay.off": "Apagada",
+  "overlay.running": "Encendida",
+  "overlay.needsPermission": "Necesita permiso",
+  "overlay.permissionRequest": "Permite que Rimlight se muestre sobre otras apps.",
+  "overlay.restrictedSettings":
+    "¿Opción en gris? Elige «Permitir ajustes restringidos» en el menú de Información de la aplicación.",
+  "overlay.noNotifications": "Sin interruptor en las notificaciones",
+  "overlay.startFailed": "No se pudo encender la luz.",
+
+  "looks.title": "Estilos",
+  "looks.userSection": "Mis estilos",
+  "looks.builtInSection": "Predefinidos",
+  "looks.empty": "Aún no hay estilos guardados. Crea uno en el editor y guárdalo.",
+  "looks.new": "Nuevo estilo",
+  "looks.menu": "Más opciones para {{name}}",
+
+  "delete.title": "¿Eliminar «{{name}}»?",
+  "delete.inactive": "Esto no se puede deshacer.",
+  "delete.active": "Es tu estilo activo, así que {{defaultName}} ocupará su lugar.",
+  "delete.edited":
+    "Es tu estilo activo, así que {{defaultName}} ocupará su lugar. También se perderán los cambios sin guardar.",
+
+  "replace.title": "¿Conservar los cambios?",
+  "replace.body":
+    "Los cambios en «{{name}}» no están guardados. Al elegir un estilo se reemplazan.",
+
+  "name.saveTitle": "Ponle nombre al estilo",
+  "name.renameTitle": "Cambiar el nombre",
+  "name.label": "Nombre",
+  "name.empty": "Escribe un nombre para tu estilo.",
+  "name.tooLong": "Usa {{max}} caracteres como máximo.",
+
+  "editor.title": "Editor",
+  "editor.motionSection": "Movimiento y línea",
+  "editor.speed": "Velocidad",
+  "editor.lapDuration": "{{speed}} · {{seconds, number}} s por vuelta",
+  "editor.cycleDuration": "{{speed}} · cada {{seconds, number}} s",
+  "editor.thickness": "Grosor",
+  "editor.tailLength": "Longitud de la estela",
+  "editor.noMotion": "{{effect}} no se mueve",
+  "editor.noTail": "{{effect}} ilumina todo el borde",
+  "editor.haloSection": "Halo",
+  "editor.haloOn": "Halo suave",
+  "editor.haloSize": "Tamaño del halo",
+  "editor.calibrationSection": "Ajuste de pantalla",
+  "editor.cornerTop": "Esquinas superiores",
+  "editor.cornerBottom": "Esquinas inferiores",
+  "editor.holeRingOn": "Anillo de la cámara",
+  "editor.holeX": "X",
+  "editor.holeY": "Y",
+  "editor.holeRadius": "Radio",
+
+  "calibration.reset": "Ajustar a mi pantalla",
+  "calibration.useForAll": "Usar en todos los estilos",
+  "calibration.confirmTitle": "¿También tus estilos?",
+  "calibration.confirmBody_one":
+    "Los estilos predefinidos ya usan este ajuste. ¿Reemplazar también las esquinas y el anillo de tu estilo guardado?",
+  "calibration.confirmBody_other":
+    "Los estilos predefinidos ya usan este ajuste. ¿Reemplazar también las esquinas y el anillo de tus {{count}} estilos guardados?",
+  "calibration.skip": "Ahora no",
+  "calibration.replace": "Reemplazar",
+
+  "discard.title": "¿Descartar los cambios?",
+  "discard.body": "No se han aplicado ni guardado.",
+
+  "colors.title": "Colores",
+  "colors.count": "{{current}} de {{max}}",
+  "colors.head": "Cabeza",
+  "colors.tail": "Estela",
+  "colors.add": "Añadir color",
+  "colors.edit": "Color {{position}}, {{color}}",
+  "colors.remove": "Quitar el color {{position}}",
+  "colors.reorder": "Mover el color {{position}}",
+  "colors.moveUp": "Subir",
+  "colors.moveDown": "Bajar",
+  "colors.moved": "Movido a la posición {{position}}",
+  "colors.minimum": "Un estilo necesita al menos un color.",
+
+  "picker.headTitle": "Color de la cabeza",
+  "picker.tailTitle": "Color de la estela",
+  "picker.title": "Color {{position}}",
+  "picker.panel": "Tono y saturación",
+  "picker.panelHint": "Toca dos veces para alternar entre tono y saturación",
+  "picker.brightness": "Brillo",
+  "picker.hex": "Código hexadecimal",
+  "picker.invalidHex": "Usa seis caracteres, 0–9 y A–F, como #FFC53D.",
+
+  "swatch.white": "Blanco",
+  "swatch.gold": "Dorado",
+  "swatch.orange": "Naranja",
+  "swatch.pink": "Rosa",
+  "swatch.violet": "Violeta",
+  "swatch.blue": "Azul",
+  "swatch.green": "Verde",
+
+  "permissions.title": "Permisos",
+  "permissions.intro":
+    "La vista previa de la app no necesita ninguno. Solo sirven para mostrar la luz en todas partes.",
+  "permissions.granted": "Concedido",
+  "permissions.notGranted": "No concedido",
+  "permissions.openSettingsFor": "Abrir ajustes: {{name}}",
+  "permissions.drawOverApps": "Mostrar sobre otras apps",
+  "permissions.drawOverAppsBody":
+    "Muestra la luz en tu pantalla de inicio y en otras apps. Nunca intercepta tus toques.",
+  "permissions.notifications": "Notificaciones",
+  "permissions.notificationsBody": "Te permite apagar la luz con un solo toque.",
+  "permissions.runAtStartup": "Ejecutar al inicio",
+  "permissions.runAtStartupBody": "Vuelve a encender la luz al reiniciar el teléfono.",
+  "permissions.privacy":
+    "Sin anuncios, sin cuenta, sin internet. Tus estilos se quedan en este teléfono.",
+
+  "limits.title": "Lo que permite Android",
+  "limits.opacity":
+    "Sobre otras apps, la luz se ve al 80 % aproximadamente para dejar pasar tus toques.",
+  "limits.layering": "Queda debajo de la barra de estado, la barra de navegación y el teclado.",
+  "limits.secureScreens": "No aparece en la pantalla de bloqueo ni en algunas apps protegidas.",
+  "limits.blockedTaps":
+    "Algunas apps, como las bancarias, ignoran los toques mientras está encendida. Apágala desde la notificación.",
+  "limits.autostart":
+    "Algunos teléfonos también necesitan su propio ajuste de «inicio automático» para recuperarla tras reiniciar.",
+
+  "notice.applied": "Cambios aplicados",
+  "notice.saved": "Se guardó «{{name}}»",
+  "notice.renamed": "Ahora se llama «{{name}}»",
+  "notice.duplicated": "Se añadió «{{name}}» a Mis estilos",
+  "notice.deleted": "Se eliminó «{{name}}»",
+  "notice.calibrated": "Todos los estilos usan ya este ajuste",
+
+  "error.save": "No se pudo guardar el estilo",
+  "error.savedNotApplied": "Se guardó «{{name}}», pero no se pudo aplicar",
+  "error.apply": "No se pudo aplicar el estilo",
+  "error.delete": "No se pudo eliminar el estilo",
+  "error.calibrate": "No se pudo guardar el ajuste de pantalla",
+  "error.load": "No se pudieron cargar tus estilos.",
+  "error.lookLimit": "Tienes {{max, number}} estilos guardados. Elimina uno para hacer sitio.",
+  "error.overlay": "No se pudo encender o apagar la luz. Reinténtalo.",
+  "error.settings":
+    "No se pudo abrir esa página. Busca Rimlight en Aplicaciones, en los ajustes del teléfono.",
+  "error.crashTitle": "Algo salió mal",
+  "error.crashBody": "Tus estilos siguen en este teléfono.",
+};
