@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { ScrollView } from "react-native-gesture-handler";
+import styled from "styled-components/native";
+
+type ScrollingColumnsProps = { first: ReactNode; second: ReactNode; paddingBottom: number };
+
+const Columns = styled.View`
+  flex-direction: ${({ theme }) => (theme.layout.hasTwoColumns ? "row" : "column")};
+  column-gap: 16px;
+`;
+
+const AdaptiveColumn = styled.View`
+  ${({ theme }) => (theme.layout.hasTwoColumns ? "flex: 1;" : "")}
+`;
+
+/**
+ * Scrolls `first` and `second` side by side in a wide window and stacked in a narrow one. Both
+ * layouts are one element tree, so rotating keeps the state of the children.
+ */
+export function ScrollingColumns({
+  first,
+  second,
+  paddingBottom,
+}: ScrollingColumnsProps): ReactNode {
+  return (
+    <ScrollView
+      contentContainerStyle={{ paddingTop: 10, paddingBottom }}
+      showsVerticalScrollIndicator={false}
+    >
+      <Columns>
+        <AdaptiveColumn>{first}</AdaptiveColumn>
+        <AdaptiveColumn>{second}</AdaptiveColumn>
+      </Columns>
+    </ScrollView>
+  );
+}
