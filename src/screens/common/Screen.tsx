@@ -1,0 +1,22 @@
+import { useIsFocused } from "expo-router";
+import type { ReactNode } from "react";
+import { View, type ViewProps } from "react-native";
+import styled from "styled-components/native";
+
+import { useInputGuard } from "../../ui/useInputGuard";
+
+export function Screen({ style, children }: Pick<ViewProps, "style" | "children">): ReactNode {
+  const pointerEvents = useInputGuard(useIsFocused());
+  return (
+    <View collapsable={false} style={[style, { flex: 1, pointerEvents }]}>
+      {children}
+    </View>
+  );
+}
+
+/** Pads the top and sides. The content pads its own bottom, so that it can scroll to the edge. */
+export const PaddedScreen = styled(Screen)`
+  padding-top: ${({ theme }) => theme.layout.padding.top}px;
+  padding-left: ${({ theme }) => theme.layout.padding.left}px;
+  padding-right: ${({ theme }) => theme.layout.padding.right}px;
+`;

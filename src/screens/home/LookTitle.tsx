@@ -1,0 +1,49 @@
+import { useId, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import Svg, { Rect } from "react-native-svg";
+import styled, { useTheme } from "styled-components/native";
+
+import type { Look } from "../../look/look";
+import { countCodePoints } from "../../look/names";
+import { ColorGradient } from "../../ui/ColorGradient";
+import { CenteredText } from "../../ui/Text";
+
+const COLOR_BAR_SIZE = { width: 96, height: 5 };
+
+/** Average glyph width as a fraction of the font size. */
+const GLYPH_WIDTH_FACTOR = 0.55;
+
+const Container = styled.View`
+  align-items: center;
+  gap: 8px;
+`;
+
+const Overline = styled(CenteredText)`
+  text-transform: uppercase;
+  letter-spacing: 1.5px;
+  opacity: 0.8;
+`;
+
+const Name = styled(CenteredText)`
+  align-self: stretch;
+  letter-spacing: -0.5px;
+  margin-bottom: 4px;
+`;
+
+export function LookTitle({ name, colors }: Pick<Look, "name" | "colors">): ReactNode {
+  const { t } = useTranslation();
+  const { layout, typography } = useTheme();
+  const gradientId = useId();
+  const nameWidth = countCodePoints(name) * typography.display.size * GLYPH_WIDTH_FACTOR;
+  const availableWidth = layout.isLandscape ? layout.contentWidth / 2 : layout.contentWidth;
+  return (
+    <Container>
+      <Overline variant="caption">{t("home.activeLook")}</Overline>
+      <Name variant={nameWidth <= availableWidth ? "display" : "displaySmall"}>{name}</Name>
+      <Svg {...COLOR_BAR_SIZE}>
+        <ColorGradient id={gradientId} colors={colors} x2={1} y2={0} />
+        <Rect {...COLOR_BAR_SIZE} rx={COLOR_BAR_SIZE.height / 2} fill={`url(#${gradientId})`} />
+      </Svg>
+    </Container>
+  );
+}
