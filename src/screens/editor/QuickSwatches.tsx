@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import styled from "styled-components/native";
+
+import { Icon } from "../../ui/Icon";
+import { Row } from "../../ui/layout";
+import { Touchable } from "../../ui/Touchable";
+import { ColorDisc } from "./ColorDisc";
+import { QUICK_COLORS } from "./quickColors";
+
+const Container = styled(Row)`
+  flex-wrap: wrap;
+  justify-content: center;
+  margin: 0 -10px;
+`;
+
+const Cell = styled.View`
+  width: ${Math.floor(100 / QUICK_COLORS.length)}%;
+  min-width: ${({ theme }) => theme.touchTargetSize}px;
+  align-items: center;
+`;
+
+const Swatch = styled(Touchable)`
+  padding: 5px;
+  border-radius: 24px;
+`;
+
+export function QuickSwatches({
+  value,
+  onChange,
+}: {
+  value: string;
+  onChange: (color: string) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Container role="radiogroup" aria-label={t("colors.title")}>
+      {QUICK_COLORS.map(({ name, color }) => (
+        <Cell key={name}>
+          <Swatch
+            role="radio"
+            aria-label={t(`swatch.${name}`)}
+            aria-checked={color === value}
+            onPress={() => onChange(color)}
+          >
+            <ColorDisc $size={38} $color={color}>
+              {color === value && <Icon name="check" color="onPrimary" />}
+            </ColorDisc>
+          </Swatch>
+        </Cell>
+      ))}
+    </Container>
+  );
+}
