@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import styled, { useTheme } from "styled-components/native";
+
+import { Column, FlexColumn } from "../../ui/layout";
+import { Note } from "../../ui/Note";
+import { ScrollingColumns } from "../../ui/ScrollingColumns";
+import { Text } from "../../ui/Text";
+import { PaddedScreen } from "../common/Screen";
+import { ScreenHeader } from "../common/ScreenHeader";
+import { Snackbar } from "../common/Snackbar";
+import { PermissionCard } from "./PermissionCard";
+import { PlatformLimits } from "./PlatformLimits";
+
+const Introduction = styled(Text)`
+  padding: 4px 6px 10px;
+`;
+
+export function PermissionsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { padding } = useTheme().layout;
+  return (
+    <PaddedScreen>
+      <ScreenHeader title={t("permissions.title")} />
+      <FlexColumn>
+        <ScrollingColumns
+          paddingBottom={padding.bottom}
+          first={
+            <Column $gap={10}>
+              <Introduction color="secondary">{t("permissions.intro")}</Introduction>
+              <PermissionCard permission="drawOverApps" icon="layers" />
+              <PermissionCard permission="notifications" icon="notifications" />
+              <PermissionCard permission="runAtStartup" icon="restart_alt" />
+            </Column>
+          }
+          second={
+            <Column $gap={12}>
+              <PlatformLimits />
+              <Note icon="wifi_off" message={t("permissions.privacy")} />
+            </Column>
+          }
+        />
+        <Snackbar bottom={padding.bottom} />
+      </FlexColumn>
+    </PaddedScreen>
+  );
+}
