@@ -1,0 +1,89 @@
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
+import styled, { ThemeProvider } from "styled-components/native";
+
+import { createTheme } from "../src/ui/theme";
+import { DeviceControls } from "./DeviceControls";
+import { overlay } from "./fakeServices";
+import { OverlayWindow } from "./OverlayWindow";
+import { SettingsPage, SystemPage } from "./SettingsPage";
+import {
+  CORNER_RADIUS,
+  createDisplayInfo,
+  createWindowMetrics,
+  PHONE_SIZE,
+} from "./simulatedDisplay";
+import { SystemBars } from "./SystemBars";
+import { FONT_SCALE, IS_FRAME_ENABLED } from "./urlOptions";
+
+const MIN_FRAMED_WINDOW_SIZE = { width: 820, height: 560 };
+const FRAME_MARGIN = 20;
+
+const Desktop = styled.View`
+  flex: 1;
+  flex-direction: row;
+  align-items: center;
+  justify-content: center;
+  gap: 48px;
+  background-color: #26262c;
+`;
+
+const Display = styled.View<{ $isFramed: boolean }>`
+  width: ${({ theme }) => theme.window.width}px;
+  height: ${({ theme }) => theme.window.height}px;
+  overflow: clip;
+  user-select: none;
+  background-color: ${({ theme }) => theme.colors.background};
+  ${({ $isFramed }) => ($isFramed ? `border-radius: ${CORNER_RADIUS}px; box-shadow: 0 0 0 8px #0b0b0d;` : "")}
+`;
+
+const Sidebar = styled.View`
+  width: 280px;
+`;
+
+/** Shows the app in a phone-sized frame with controls beside it, or fills a smaller window. */
+export function SimulatedPhone({ children }: PropsWithChildren): ReactNode {
+  const browser = useWindowDimensions();
+  const [isShadeOpen, setIsShadeOpen] = useState(false);
+  const isFramed =
+    IS_FRAME_ENABLED &&
+    browser.width >= MIN_FRAMED_WINDOW_SIZE.width &&
+    browser.height >= MIN_FRAMED_WINDOW_SIZE.height;
+  const width = isFramed ? PHONE_SIZE.width : browser.width;
+  const height = isFramed
+    ? Math.min(PHONE_SIZE.height, browser.height - 2 * FRAME_MARGIN)
+    : browser.height;
+
+  const theme = useMemo(
+    () => createTheme(createWindowMetrics({ width, height }, FONT_SCALE)),
+    [width, height],
+  );
+  const displayInfo = useMemo(
+    () => createDisplayInfo({ width, height }, browser.scale),
+    [width, height, browser.scale],
+  );
+  useEffect(() => overlay.setDisplayInfo(displayInfo), [displayInfo]);
+
+  return (
+    <ThemeProvider theme={theme}>
+      <Desktop>
+        <Display $isFramed={isFramed}>
+          {children}
+          <SettingsPage />
+          {isShadeOpen && (
+            <SystemPage>
+              <DeviceControls />
+            </SystemPage>
+          )}
+          <OverlayWindow displayInfo={displayInfo} />
+          <SystemBars onStatusBarPress={() => setIsShadeOpen(!isShadeOpen)} />
+        </Display>
+        {isFramed && (
+          <Sidebar>
+            <DeviceControls />
+          </Sidebar>
+        )}
+      </Desktop>
+    </ThemeProvider>
+  );
+}
