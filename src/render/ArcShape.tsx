@@ -1,7 +1,7 @@
 import { useId, type ReactElement } from "react";
 import { Defs, G, Mask, Path, Rect } from "react-native-svg";
 
-import type { ArcTile, Wedge } from "./scene";
+import type { ArcMask, ArcTile, Wedge } from "./scene";
 import { BLACK, renderLuminanceStops, renderOpaqueStops, renderStops } from "./gradientStops";
 import { ProfileGradient } from "./ProfileGradient";
 
@@ -18,16 +18,17 @@ function renderWedges(wedges: Wedge[], gradientId: string): ReactElement[] {
 }
 
 /** Overlapping wedges must be opaque, so they carry only the color and a mask carries all alpha. */
-function MaskedArc({ tile, renderGradient }: Props): ReactElement {
+function MaskedArc({ tile, mask, renderGradient }: Props & { mask: ArcMask }): ReactElement {
   const id = useId();
-  const { gradient, wedges, falloffs, raster } = tile;
+  const { gradient, wedges, raster } = tile;
+  const isOpaque = mask.wedges.length === 0;
   return (
     <>
       {/* Android does not register a gradient that is declared inside Mask. */}
       <Defs>
         {renderGradient(`${id}color`, renderOpaqueStops(gradient.stops))}
-        {!gradient.isOpaque && renderGradient(`${id}alpha`, renderLuminanceStops(gradient.stops))}
-        {falloffs.map(({ center, profile }, index) => (
+        {!isOpaque && renderGradient(`${id}alpha`, renderLuminanceStops(gradient.stops))}
+        {mask.falloffs.map(({ center, profile }, index) => (
           <ProfileGradient
             key={index}
             id={`${id}falloff${index}`}
@@ -37,12 +38,12 @@ function MaskedArc({ tile, renderGradient }: Props): ReactElement {
           />
         ))}
         <Mask id={`${id}mask`} maskUnits="userSpaceOnUse" {...raster.bounds}>
-          {gradient.isOpaque ? (
+          {isOpaque ? (
             <Rect {...raster.bounds} fill="white" />
           ) : (
-            renderWedges(wedges, `${id}alpha`)
+            renderWedges(mask.wedges, `${id}alpha`)
           )}
-          {falloffs.map(({ box }, index) => (
+          {mask.falloffs.map(({ box }, index) => (
             <Rect key={index} {...box} fill={`url(#${id}falloff${index})`} />
           ))}
         </Mask>
@@ -63,5 +64,6 @@ function UnmaskedArc({ tile, renderGradient }: Props): ReactElement {
 }
 
 export function ArcShape(props: Props): ReactElement {
-  return props.tile.falloffs.length > 0 ? <MaskedArc {...props} /> : <UnmaskedArc {...props} />;
+  const { mask } = props.tile;
+  return mask === null ? <UnmaskedArc {...props} /> : <MaskedArc {...props} mask={mask} />;
 }

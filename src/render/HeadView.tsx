@@ -38,6 +38,7 @@ export function HeadView({ scene, layer, isClockwise, position, opacity }: Props
 
   return (
     <Animated.View
+      testID="edge-preview-head"
       style={[{ position: "absolute", left: -radius, top: -radius, ...raster.size }, headStyle]}
     >
       <RasterSvg raster={raster} origin={raster.bounds}>

@@ -1,9 +1,11 @@
+import { clamp } from "es-toolkit";
+
 import { getCirclePoint, QUARTER_TURN, type Perimeter } from "../geometry/perimeter";
 import type { Point } from "../geometry/types";
-import { createFractions } from "../timeline/numbers";
+import { createFractions, interpolateLinearly } from "../timeline/numbers";
 import { getCornerLayouts, mirrorRange, type CornerLayout } from "./cornerLayout";
 import { createBox, createUniformRaster, padBox, translatePoint } from "./raster";
-import type { ArcTile, Circle, CornerTile, RadialFalloff } from "./scene";
+import type { ArcTile, Circle, CornerTile, RadialFalloff, Wedge } from "./scene";
 import { createSlidingGradient, getUnlitInterval } from "./slidingGradient";
 import {
   getProfileRadius,
@@ -11,34 +13,36 @@ import {
   hasOpaqueStops,
   type StrokeContext,
 } from "./strokeContext";
-import { createAbuttingWedges, createOverlappingWedges, type Sweep } from "./wedges";
+import {
+  countColorWedges,
+  createAbuttingWedges,
+  createOverlappingWedges,
+  type Sweep,
+} from "./wedges";
 
 type CornerShape = Omit<ArcTile, "gradient">;
 
 const ARC_FRACTIONS = createFractions(24);
 
-// An opaque gradient spreads its colors over the whole path; only a tail changes within a corner.
-const OPAQUE_WEDGE_COUNT = 3;
-const HALO_WEDGE_COUNT = 12;
-const MIN_LINE_WEDGE_COUNT = 4;
+const MIN_WEDGE_COUNT = 3;
 
-function getWedgeCount(stroke: StrokeContext): number {
-  if (hasOpaqueStops(stroke)) return OPAQUE_WEDGE_COUNT;
-  if (stroke.kind === "halo") return HALO_WEDGE_COUNT;
-  // One wedge per dp of thickness keeps the gradients of adjacent wedges within 1 dp of each other.
-  return Math.max(Math.ceil(stroke.thickness), MIN_LINE_WEDGE_COUNT);
-}
+/** The count for the steep change of alpha at the head. */
+const MAX_WEDGE_COUNT = 16;
+
+/** A mask's cost grows with its area, most of which is empty around a thin halo. */
+const MAX_HALO_SIDE_PX = 56;
 
 function createSweep(stroke: StrokeContext, pathLength: number, layout: CornerLayout): Sweep {
   const { startAngle, clockwiseRange } = layout;
   const endAngle = startAngle + QUARTER_TURN;
+  const pathFraction = (clockwiseRange.end - clockwiseRange.start) / pathLength;
   const sweep: Sweep = {
     center: layout.pivot,
     radius: layout.size - stroke.thickness / 2,
     startAngle,
     endAngle,
     pathRange: clockwiseRange,
-    wedgeCount: getWedgeCount(stroke),
+    wedgeCount: clamp(countColorWedges(stroke, pathFraction), MIN_WEDGE_COUNT, MAX_WEDGE_COUNT),
   };
   const isCounterclockwise = stroke.motion.isMirrored && layout.vertex.x === 0;
   if (!isCounterclockwise) return sweep;
@@ -61,51 +65,71 @@ function createLineShape(stroke: StrokeContext, layout: CornerLayout, sweep: Swe
     getCirclePoint(pivot, size, startAngle + QUARTER_TURN),
     ...sampleQuarterCircle(innerEdge, startAngle).reverse(),
   ];
+  // With one wedge per dp of thickness, the head's edge is within 1 dp of its position in each.
+  const headWedgeCount = hasOpaqueStops(stroke) ? 0 : Math.ceil(stroke.thickness);
+  const wedgeCount = Math.max(sweep.wedgeCount, headWedgeCount);
   const box = createBox(vertex, pivot);
   return {
     box,
     raster: createUniformRaster(box, getTexelLength(stroke), stroke.density),
-    wedges: createAbuttingWedges(sweep, outline, stroke.density),
-    falloffs: [],
+    wedges: createAbuttingWedges({ ...sweep, wedgeCount }, outline, stroke.density),
+    mask: null,
   };
+}
+
+/** The halo's inner contours are circles about the pivot; its outer ones follow the line's edge. */
+function createHaloFalloffs(
+  stroke: StrokeContext,
+  layout: CornerLayout,
+  padding: number,
+): RadialFalloff[] {
+  const { vertex, diagonal, pivot, size, outerEdge } = layout;
+  const { profile, thickness } = stroke;
+  const innerFalloff: RadialFalloff = {
+    box: padBox(createBox(vertex, pivot), padding),
+    center: pivot,
+    profile: profile
+      .map(({ distance, alpha }) => ({
+        distance: Math.max(size - thickness / 2 - distance, 0),
+        alpha,
+      }))
+      .reverse(),
+  };
+  const outerFalloff: RadialFalloff = {
+    box: createBox(translatePoint(vertex, diagonal, -padding), outerEdge.center),
+    center: outerEdge.center,
+    profile: profile.map(({ distance, alpha }) => ({
+      distance: outerEdge.radius + (distance - profile[0].distance),
+      alpha: alpha / profile[0].alpha,
+    })),
+  };
+  return [innerFalloff, outerFalloff];
 }
 
 function createHaloShape(stroke: StrokeContext, layout: CornerLayout, sweep: Sweep): CornerShape {
   const { vertex, pivot, size, outerEdge } = layout;
-  const { profile } = stroke;
-  const texelLength = getTexelLength(stroke);
-  const box = createBox(vertex, pivot);
-  // Bilinear filtering reads one texel beyond the box.
-  const bounds = padBox(box, texelLength);
-
-  const innerFalloff: RadialFalloff = {
-    box: bounds,
-    center: pivot,
-    profile: profile
-      .map(({ distance, alpha }) => ({ distance: Math.max(sweep.radius - distance, 0), alpha }))
-      .reverse(),
-  };
-  const outerFalloff: RadialFalloff = {
-    box: createBox(translatePoint(vertex, layout.diagonal, -texelLength), outerEdge.center),
-    center: outerEdge.center,
-    profile: profile.map(({ distance, alpha }) => ({
-      distance: outerEdge.radius + distance - profile[0].distance,
-      alpha: alpha / profile[0].alpha,
-    })),
-  };
-
+  const texelLength = Math.max(getTexelLength(stroke), size / MAX_HALO_SIDE_PX);
   const profileRadius = getProfileRadius(stroke);
+  const diagonalRadius = sweep.radius + (Math.SQRT2 - 1) * (size - outerEdge.radius);
   const band = {
     innerRadius: sweep.radius - profileRadius,
-    outerRadius: Math.SQRT2 * (size - outerEdge.radius) + getProfileRadius(outerFalloff),
+    outerRadius: diagonalRadius + profileRadius,
   };
-  // Most of the visible halo lies inside the path, so the wedges are made to agree there.
-  const haloSweep = { ...sweep, radius: sweep.radius - profileRadius / 4 };
+  // The wedges agree at the alpha-weighted middle of the halo that lies inside the line.
+  const radius = interpolateLinearly(diagonalRadius, band.innerRadius, 1 / 4);
+  const createWedges = (wedgeCount: number): Wedge[] =>
+    createOverlappingWedges({ ...sweep, radius, wedgeCount }, band, texelLength);
+
+  const box = createBox(vertex, pivot);
   return {
     box,
-    raster: createUniformRaster(bounds, texelLength, stroke.density),
-    wedges: createOverlappingWedges(haloSweep, band, texelLength),
-    falloffs: [innerFalloff, outerFalloff],
+    // Bilinear filtering reads one texel beyond the box.
+    raster: createUniformRaster(padBox(box, texelLength), texelLength, stroke.density),
+    wedges: createWedges(sweep.wedgeCount),
+    mask: {
+      wedges: hasOpaqueStops(stroke) ? [] : createWedges(MAX_WEDGE_COUNT),
+      falloffs: createHaloFalloffs(stroke, layout, texelLength),
+    },
   };
 }
 

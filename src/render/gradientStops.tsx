@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { Stop } from "react-native-svg";
 
 import type { RgbColor } from "../look/colors";
-import { subdivideStops } from "../timeline/gradients";
 import type { AlphaProfile, GradientStop } from "../timeline/timeline";
+import { simplifyStops, subdivideStops } from "./resampleStops";
 import { getProfileRadius } from "./strokeContext";
 
 export const BLACK: RgbColor = { red: 0, green: 0, blue: 0 };
@@ -23,17 +23,16 @@ export function renderStops(stops: GradientStop[]): ReactElement[] {
 
 /** Renders the colors of `stops` without their alpha. */
 export function renderOpaqueStops(stops: GradientStop[]): ReactElement[] {
-  return renderStops(stops.map((stop) => ({ ...stop, alpha: 1 })));
+  return renderStops(simplifyStops(stops.map((stop) => ({ ...stop, alpha: 1 }))));
 }
 
 /** Renders the alpha of `stops` as opaque gray levels, for a luminance mask. */
 export function renderLuminanceStops(stops: GradientStop[]): ReactElement[] {
-  return renderStops(
-    stops.map(({ offset, alpha }) => {
-      const level = 255 * alpha;
-      return { offset, red: level, green: level, blue: level, alpha: 1 };
-    }),
-  );
+  const grayStops = stops.map(({ offset, alpha }) => {
+    const level = 255 * alpha;
+    return { offset, red: level, green: level, blue: level, alpha: 1 };
+  });
+  return renderStops(simplifyStops(grayStops));
 }
 
 /** Converts `profile` to stops of `color`, with offset 1 at its last distance. */

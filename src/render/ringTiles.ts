@@ -1,7 +1,12 @@
 import { createBox, createSquare, createUniformRaster, roundToPixel } from "./raster";
 import type { Box, Circle, RadialFalloff, RingTile } from "./scene";
 import { cutGradient } from "./slidingGradient";
-import { getProfileRadius, getTexelLength, type StrokeContext } from "./strokeContext";
+import {
+  getProfileRadius,
+  getTexelLength,
+  hasOpaqueStops,
+  type StrokeContext,
+} from "./strokeContext";
 import { createOverlappingWedges } from "./wedges";
 
 const WEDGE_COUNT = 48;
@@ -49,12 +54,13 @@ export function createRingTiles(stroke: StrokeContext, { center, radius }: Circl
       pathRange,
       wedgeCount: WEDGE_COUNT,
     };
+    const wedges = createOverlappingWedges(sweep, band, texelLength);
     return {
       box: getClipBox(stroke, bounds, sign),
       raster: createUniformRaster(bounds, texelLength, stroke.density),
       gradient,
-      wedges: createOverlappingWedges(sweep, band, texelLength),
-      falloffs: [falloff],
+      wedges,
+      mask: { wedges: hasOpaqueStops(stroke) ? [] : wedges, falloffs: [falloff] },
       sign,
     };
   });

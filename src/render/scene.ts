@@ -17,7 +17,6 @@ export type SlidingGradient = {
   stops: GradientStop[];
   leadLength: number;
   trailLength: number;
-  isOpaque: boolean;
 };
 
 /** The head distances at which a tile is transparent: `length` from `start`, every `period`. */
@@ -35,8 +34,11 @@ export type LinearFalloff = { start: Point; end: Point; profile: AlphaProfile };
 /** `box` lies on the pixel grid and clips the tile's raster. */
 type Tile = { box: Box; raster: Raster; gradient: SlidingGradient };
 
-/** A gradient bent around a center. It is drawn with a mask only if it has `falloffs`. */
-export type ArcTile = Tile & { wedges: Wedge[]; falloffs: RadialFalloff[] };
+/** Alpha is the gradient's in `wedges`, or 1 if there are none, times every one of `falloffs`. */
+export type ArcMask = { wedges: Wedge[]; falloffs: RadialFalloff[] };
+
+/** A gradient bent around a center. With a `mask`, `wedges` are opaque and carry only the color. */
+export type ArcTile = Tile & { wedges: Wedge[]; mask: ArcMask | null };
 
 export type CornerTile = ArcTile & { unlitInterval: UnlitInterval };
 

@@ -3,7 +3,7 @@ import { range } from "es-toolkit";
 import { sampleStops } from "../timeline/gradients";
 import { wrapFraction } from "../timeline/numbers";
 import type { SlidingGradient, UnlitInterval } from "./scene";
-import { hasOpaqueStops, type StrokeContext } from "./strokeContext";
+import type { StrokeContext } from "./strokeContext";
 
 /** Path distances in the head's direction of travel; `start` is less than `end`. */
 export type PathRange = { start: number; end: number };
@@ -38,7 +38,7 @@ export function cutGradient(
   const endStop = { ...sampleStops(stroke.stops, endOffset), offset: 1 };
   // At HIDDEN_HEAD_DISTANCE a tile is filled with the first stop, so that one is transparent.
   const stops = [{ ...startStop, alpha: 0 }, startStop, ...innerStops, endStop];
-  return { stops, leadLength, trailLength, isOpaque: hasOpaqueStops(stroke) };
+  return { stops, leadLength, trailLength };
 }
 
 /** Creates the gradient that covers `tileRange` at every position of the stroke's keyframes. */

@@ -1,3 +1,5 @@
+import { clamp } from "es-toolkit";
+
 import type { LayerMotion, Stroke } from "../timeline/timeline";
 import type { StrokeKind } from "./scene";
 
@@ -10,8 +12,9 @@ export type StrokeContext = Stroke & {
 };
 
 /** Bilinear filtering restores a halo's falloff from this many samples. */
-const HALO_FALLOFF_TEXEL_COUNT = 14;
+const HALO_FALLOFF_TEXEL_COUNT = 8;
 const MIN_HALO_TEXEL_PX = 2;
+const MAX_HALO_TEXEL_LENGTH = 3;
 
 /** Returns the distance from the path at which the stroke's alpha reaches 0. */
 export function getProfileRadius({ profile }: Pick<Stroke, "profile">): number {
@@ -26,5 +29,6 @@ export function hasOpaqueStops({ stops }: Stroke): boolean {
 export function getTexelLength(stroke: StrokeContext): number {
   if (stroke.kind === "line") return 1 / stroke.density;
   const falloffLength = getProfileRadius(stroke) - stroke.thickness / 2;
-  return Math.max(falloffLength / HALO_FALLOFF_TEXEL_COUNT, MIN_HALO_TEXEL_PX / stroke.density);
+  const texelLength = falloffLength / HALO_FALLOFF_TEXEL_COUNT;
+  return clamp(texelLength, MIN_HALO_TEXEL_PX / stroke.density, MAX_HALO_TEXEL_LENGTH);
 }

@@ -5,8 +5,10 @@ import { clipPolygon } from "../geometry/polygon";
 import type { Point } from "../geometry/types";
 import { interpolateLinearly, roundValue } from "../timeline/numbers";
 import { roundToPixel, translatePoint } from "./raster";
+import { getColorDistance } from "./resampleStops";
 import type { Circle, Wedge } from "./scene";
 import type { PathRange } from "./slidingGradient";
+import type { StrokeContext } from "./strokeContext";
 
 /**
  * Maps `pathRange` to the angles from `startAngle` to `endAngle`. SVG has no angular gradient, so
@@ -21,6 +23,19 @@ export type Sweep = Circle & {
 
 /** Covers a pixel's diagonal, so that no pixel on a boundary is only partly filled. */
 const OVERLAP_TEXEL_COUNT = 1.5;
+
+/** In levels of 255. The step between two wedges is a small fraction of this change. */
+const MAX_COLOR_CHANGE_PER_WEDGE = 16;
+
+/** Returns the number of wedges that the stroke's steepest color change needs over `pathFraction`. */
+export function countColorWedges({ stops, motion }: StrokeContext, pathFraction: number): number {
+  const slopes = stops.slice(1).map((end, index) => {
+    const start = stops[index];
+    const visibleChange = getColorDistance(start, end) * Math.max(start.alpha, end.alpha);
+    return visibleChange / ((end.offset - start.offset) * motion.repeatLength);
+  });
+  return Math.ceil((Math.max(...slopes) * pathFraction) / MAX_COLOR_CHANGE_PER_WEDGE);
+}
 
 /** Wedge n spans the values n to n + 1 of `wedgeIndex`. */
 function getAngle(sweep: Sweep, wedgeIndex: number): number {

@@ -1,9 +1,6 @@
 import { parseHexColor } from "../look/colors";
-import { createFractions, interpolateLinearly, roundValue, wrapFraction } from "./numbers";
+import { interpolateLinearly, roundValue, wrapFraction } from "./numbers";
 import type { GradientStop, RgbaColor } from "./timeline";
-
-/** In levels of 255. */
-const MAX_INTERPOLATION_ERROR = 1.5;
 
 /** Spreads `colors` evenly from offset 0 to `length` while alpha falls from 1 to `endAlpha`. */
 function spreadColors(colors: string[], length: number, endAlpha: number): GradientStop[] {
@@ -39,7 +36,11 @@ export function createLoopStops(colors: string[]): GradientStop[] {
   return spreadColors([...colors, colors[0]], 1, 1);
 }
 
-function interpolateStops(start: GradientStop, end: GradientStop, fraction: number): GradientStop {
+export function interpolateStops(
+  start: GradientStop,
+  end: GradientStop,
+  fraction: number,
+): GradientStop {
   return {
     offset: interpolateLinearly(start.offset, end.offset, fraction),
     red: interpolateLinearly(start.red, end.red, fraction),
@@ -59,25 +60,4 @@ export function sampleStops(stops: GradientStop[], offset: number): RgbaColor {
   const fraction = (wrappedOffset - start.offset) / (end.offset - start.offset);
   const { red, green, blue, alpha } = interpolateStops(start, end, fraction);
   return { red, green, blue, alpha };
-}
-
-/**
- * Adds stops until interpolating premultiplied colors gives the same picture as interpolating
- * unpremultiplied ones. Without them, the former loses the color of a transparent stop.
- */
-export function subdivideStops(stops: GradientStop[]): GradientStop[] {
-  return stops.flatMap((end, index) => {
-    if (index === 0) return [end];
-    const start = stops[index - 1];
-    const colorChange = Math.max(
-      Math.abs(end.red - start.red),
-      Math.abs(end.green - start.green),
-      Math.abs(end.blue - start.blue),
-    );
-    // The two differ most at the midpoint, and the difference falls with the square of the count.
-    const midpointError = (colorChange * Math.abs(end.alpha - start.alpha)) / 4;
-    const segmentCount = Math.ceil(Math.sqrt(midpointError / MAX_INTERPOLATION_ERROR));
-    const fractions = createFractions(segmentCount).slice(1, -1);
-    return [...fractions.map((fraction) => interpolateStops(start, end, fraction)), end];
-  });
 }
