@@ -33,3 +33,13 @@ window.addEventListener(
 const fontScaleSheet = new CSSStyleSheet();
 fontScaleSheet.replaceSync(`[dir="auto"] { zoom: ${FONT_SCALE}; }`);
 document.adoptedStyleSheets.push(fontScaleSheet);
+
+// A browser scrolls even a clipping view to reveal a focused field, which would displace the sheets.
+document.addEventListener(
+  "scroll",
+  ({ target }) => {
+    if (target instanceof Element && getComputedStyle(target).overflowY === "hidden")
+      target.scrollTop = 0;
+  },
+  { capture: true },
+);

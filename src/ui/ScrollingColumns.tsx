@@ -26,6 +26,7 @@ export function ScrollingColumns({
     <ScrollView
       contentContainerStyle={{ paddingTop: 10, paddingBottom }}
       showsVerticalScrollIndicator={false}
+      fadingEdgeLength={24}
     >
       <Columns>
         <AdaptiveColumn>{first}</AdaptiveColumn>

@@ -28,7 +28,7 @@ export function SheetContent({
         aria-label={title}
         aria-hidden={!isOpen}
         collapsable={false}
-        style={{ pointerEvents }}
+        pointerEvents={pointerEvents}
       >
         <Text role="heading" variant="title">
           {title}

@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { useState, type ReactNode } from "react";
-import type { TextInputProps } from "react-native";
+import type { TextInputProps, TextStyle } from "react-native";
 import styled, { useTheme } from "styled-components/native";
 
 import { Column, Row } from "./layout";
@@ -21,16 +21,15 @@ const Outline = styled(Row)<{ $color: ColorName }>`
   border-radius: ${({ theme }) => theme.radii.field}px;
 `;
 
-const Input = styled(BottomSheetTextInput)`
-  flex: 1;
-  min-width: 0;
-  min-height: 54px;
-  padding: 8px 0;
-  color: ${({ theme }) => theme.colors.primary};
-  font-size: ${({ theme }) => theme.typography.heading.size}px;
-  outline-style: solid;
-  outline-width: 0;
-`;
+/** `Outline` shows the focus, so the input draws no outline of its own. */
+const INPUT_STYLE: TextStyle = {
+  flex: 1,
+  minWidth: 0,
+  minHeight: 54,
+  padding: 0,
+  outlineStyle: "solid",
+  outlineWidth: 0,
+};
 
 /** A single-line field for use inside a `Sheet`. */
 export function TextField({
@@ -40,14 +39,15 @@ export function TextField({
   trailing,
   ...inputProps
 }: TextFieldProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, typography } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validOutlineColor = isFocused ? "primary" : "outline";
   return (
     <Column $gap={8}>
       <Outline $color={errorMessage === undefined ? validOutlineColor : "error"}>
         {leading}
-        <Input
+        <BottomSheetTextInput
+          style={[INPUT_STYLE, { color: colors.primary, fontSize: typography.heading.size }]}
           aria-label={label}
           placeholder={label}
           placeholderTextColor={colors.secondary}

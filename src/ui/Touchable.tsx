@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import type { PressableProps } from "react-native";
 import styled, { useTheme } from "styled-components/native";
 
-export type TouchableProps = Omit<PressableProps, "children" | "style"> & {
-  children?: ReactNode;
-  style?: StyleProp<ViewStyle>;
-};
+export type TouchableProps = Omit<PressableProps, "children"> & { children?: ReactNode };
+
+const ClippingPressable = styled.Pressable`
+  overflow: hidden;
+  opacity: ${({ theme, disabled }) => (disabled ? theme.disabledOpacity : 1)};
+`;
 
 const PressedLayer = styled.View`
   position: absolute;
@@ -16,14 +18,12 @@ const PressedLayer = styled.View`
 `;
 
 /** The base of every pressable control: button role, ripple, pressed and disabled states. */
-export function Touchable({ children, style, ...props }: TouchableProps): ReactNode {
+export function Touchable({ children, ...props }: TouchableProps): ReactNode {
   const theme = useTheme();
-  const opacity = props.disabled ? theme.disabledOpacity : 1;
   return (
-    <Pressable
+    <ClippingPressable
       role="button"
       android_ripple={{ color: theme.colors.ripple, foreground: true }}
-      style={[style, { overflow: "hidden", opacity }]}
       {...props}
     >
       {({ pressed }) => (
@@ -32,6 +32,6 @@ export function Touchable({ children, style, ...props }: TouchableProps): ReactN
           {children}
         </>
       )}
-    </Pressable>
+    </ClippingPressable>
   );
 }

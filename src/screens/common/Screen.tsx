@@ -1,17 +1,14 @@
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
-import { View, type ViewProps } from "react-native";
+import type { ViewProps } from "react-native";
 import styled from "styled-components/native";
 
+import { FlexColumn } from "../../ui/layout";
 import { useInputGuard } from "../../ui/useInputGuard";
 
-export function Screen({ style, children }: Pick<ViewProps, "style" | "children">): ReactNode {
+export function Screen(props: ViewProps): ReactNode {
   const pointerEvents = useInputGuard(useIsFocused());
-  return (
-    <View collapsable={false} style={[style, { flex: 1, pointerEvents }]}>
-      {children}
-    </View>
-  );
+  return <FlexColumn collapsable={false} pointerEvents={pointerEvents} {...props} />;
 }
 
 /** Pads the top and sides. The content pads its own bottom, so that it can scroll to the edge. */

@@ -23,7 +23,7 @@ type ColorSpectrumProps = {
 /** The hue and saturation square with its brightness slider. `ref.setColor` moves both thumbs. */
 export function ColorSpectrum({ ref, initialColor, onChange }: ColorSpectrumProps): ReactNode {
   const { t } = useTranslation();
-  const { layout, radii, touchTargetSize, window } = useTheme();
+  const { colors, layout, radii, touchTargetSize, window } = useTheme();
   const reservedHeight = layout.isLandscape ? SIDE_BY_SIDE_SHEET_HEIGHT : STACKED_SHEET_HEIGHT;
   return (
     <ColorPicker
@@ -31,6 +31,12 @@ export function ColorSpectrum({ ref, initialColor, onChange }: ColorSpectrumProp
       value={initialColor}
       thumbSize={32}
       boundedThumb
+      thumbShape="circle"
+      thumbInnerStyle={{
+        borderWidth: 3,
+        borderColor: colors.primary,
+        boxShadow: `0 1px 4px ${colors.scrim}`,
+      }}
       colorAnnouncementFormat="hex"
       style={{ gap: 12 }}
       onChangeJS={({ hex }) => onChange(normalizeHexColor(hex))}

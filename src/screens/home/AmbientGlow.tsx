@@ -11,6 +11,10 @@ const CROSS_FADE_DURATION_MS = 250;
 /** The glow is smooth, so its bitmap is drawn at a fraction of its size and scaled up. */
 const UPSCALE_FACTOR = 3;
 
+/** These limits keep the contrast of white text above 4.5:1 over the glow of any colors. */
+const BASE_LUMINANCE = 0.08;
+const HIGHLIGHT_LUMINANCE = 0.2;
+
 const FALLOFF_STOPS = Array.from({ length: 13 }, (_, index) => {
   const offset = index / 12;
   return { offset, opacity: (1 - offset ** 2) ** 2.5 };
@@ -66,10 +70,16 @@ export function AmbientGlow({ colors }: { colors: string[] }): ReactNode {
     >
       <UpscaledView>
         <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
-          <RadialGlow color={getGlowColor(tailColor)} opacity={1} x={0.5} y={0.5} radius={0.5} />
           <RadialGlow
-            color={getGlowColor(headColor)}
-            opacity={0.7}
+            color={getGlowColor(tailColor, BASE_LUMINANCE)}
+            opacity={1}
+            x={0.5}
+            y={0.5}
+            radius={0.5}
+          />
+          <RadialGlow
+            color={getGlowColor(headColor, HIGHLIGHT_LUMINANCE)}
+            opacity={0.55}
             x={0.41}
             y={0.43}
             radius={0.29}

@@ -11,7 +11,7 @@ import { CenteredText } from "../../ui/Text";
 const COLOR_BAR_SIZE = { width: 96, height: 5 };
 
 /** Average glyph width as a fraction of the font size. */
-const GLYPH_WIDTH_FACTOR = 0.55;
+const GLYPH_WIDTH_FACTOR = 0.58;
 
 const Container = styled.View`
   align-items: center;
@@ -27,7 +27,7 @@ const Overline = styled(CenteredText)`
 const Name = styled(CenteredText)`
   align-self: stretch;
   letter-spacing: -0.5px;
-  margin-bottom: 4px;
+  margin: 0 16px 4px;
 `;
 
 export function LookTitle({ name, colors }: Pick<Look, "name" | "colors">): ReactNode {

@@ -42,6 +42,7 @@ export function LookList({ sections, onCreate, ...rowHandlers }: LookListProps):
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SIZE}
       showsVerticalScrollIndicator={false}
+      fadingEdgeLength={24}
       renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
       renderSectionFooter={({ section }) =>
         section.data.length === 0 ? <EmptyUserLooks onPress={onCreate} /> : null
