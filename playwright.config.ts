@@ -9,7 +9,16 @@ const WEB_EXPORTS = [
   { directory: "build/web/harness", url: HARNESS_URL },
 ];
 
+/** These also need the Kotlin compiler. */
+const PARITY_TESTS = "parity.spec.ts";
+
 const executablePath = findChromium();
+const harnessOptions = {
+  baseURL: HARNESS_URL,
+  // An emulated fractional deviceScaleFactor draws seams that a real display does not have.
+  viewport: null,
+  launchOptions: { executablePath, args: [`--force-device-scale-factor=${PHONE_DENSITY}`] },
+};
 
 export default defineConfig({
   outputDir: "build/playwright",
@@ -35,15 +44,7 @@ export default defineConfig({
         launchOptions: { executablePath },
       },
     },
-    {
-      name: "renderer",
-      testDir: "e2e/renderer",
-      use: {
-        baseURL: HARNESS_URL,
-        // An emulated fractional deviceScaleFactor draws seams that a real display does not have.
-        viewport: null,
-        launchOptions: { executablePath, args: [`--force-device-scale-factor=${PHONE_DENSITY}`] },
-      },
-    },
+    { name: "renderer", testDir: "e2e/renderer", testIgnore: PARITY_TESTS, use: harnessOptions },
+    { name: "parity", testDir: "e2e/renderer", testMatch: PARITY_TESTS, use: harnessOptions },
   ],
 });

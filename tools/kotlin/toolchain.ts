@@ -15,6 +15,9 @@ type Tool = keyof typeof TOOL_DESCRIPTIONS;
 /** Where Debian installs Java libraries. */
 const DEFAULT_JAR_DIRECTORY = "/usr/share/java";
 
+/** The optimizing JIT distorts allocation counts: its escape analysis removes allocations. */
+const BASELINE_JIT_OPTION = "-J-XX:TieredStopAtLevel=1";
+
 const CORE_PACKAGE_PATH = "java/app/rimlight/overlay/core";
 
 export const TOOLS_DIRECTORY = path.resolve(__dirname, "..");
@@ -84,7 +87,7 @@ export function withKotlinBuild<Result>(
     return callback({
       outputDirectory,
       runClass: (className, programArguments) =>
-        runTool("kotlin", ["-cp", classPath, className, ...programArguments]),
+        runTool("kotlin", [BASELINE_JIT_OPTION, "-cp", classPath, className, ...programArguments]),
     });
   } finally {
     rmSync(outputDirectory, { recursive: true });

@@ -1,0 +1,41 @@
+import { expect, test } from "@playwright/test";
+import initializeCanvasKit, { type CanvasKit } from "canvaskit-wasm";
+
+import { recordFrames, type Recording } from "../../tools/kotlin/recordFrames";
+import { capturePreview } from "../harness/capturePreview";
+import { PARITY_CASES } from "./parityCases";
+import { getMeanLitDifference, rasterizeFrame } from "./parityImages";
+
+/** In levels of 255. A line without a halo is largely antialiased edge, where rasterizers differ. */
+const MAX_DIFFERENCE = 2;
+const MAX_DIFFERENCE_WITHOUT_HALO = 4;
+
+let canvasKit: CanvasKit;
+let recordings: Recording[];
+
+// One worker runs the whole file, so the Kotlin core is compiled once.
+test.describe.configure({ mode: "default" });
+
+test.beforeAll(async () => {
+  canvasKit = await initializeCanvasKit();
+  recordings = recordFrames(PARITY_CASES.map(({ request }) => request));
+});
+
+PARITY_CASES.forEach(({ title, request: { look, display, phases } }, caseIndex) => {
+  test(`the overlay matches the preview for ${title}`, async ({ page }) => {
+    const { widthPx, heightPx, density, rotation } = display;
+    const size = { width: widthPx / density, height: heightPx / density };
+    const maxDifference = look.haloOn ? MAX_DIFFERENCE : MAX_DIFFERENCE_WITHOUT_HALO;
+
+    for (const [frameIndex, phase] of phases.entries()) {
+      const previewImage = await capturePreview(page, { look, size, rotation, phase });
+      const overlayImage = rasterizeFrame(canvasKit, recordings[caseIndex], frameIndex, display);
+
+      const difference = getMeanLitDifference(previewImage, overlayImage);
+
+      const label = `mean difference at phase ${phase}`;
+      test.info().annotations.push({ type: label, description: difference.toFixed(2) });
+      expect(difference, label).toBeLessThanOrEqual(maxDifference);
+    }
+  });
+});
