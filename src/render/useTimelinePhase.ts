@@ -6,10 +6,13 @@ import { getIdleDurationMs } from "../timeline/keyframes";
 import type { Timeline } from "../timeline/timeline";
 import { advancePhase, isFrameDue } from "./framePacing";
 
+/** Time after `timestampMs` counts at `periodMs`, even if the timeline changes during a rest. */
+type Frame = { timestampMs: number; periodMs: number };
+
 type Playback = {
   phase: SharedValue<number>;
-  /** The vsync timestamp that `phase` belongs to; null while playback is stopped. */
-  phaseTimestampMs: SharedValue<number | null>;
+  /** The frame that set `phase`; null while playback is stopped. */
+  lastFrame: SharedValue<Frame | null>;
   frameRequestId: SharedValue<number | null>;
 };
 
@@ -19,16 +22,17 @@ const WAKE_LEAD_MS = 16;
 /** Advances the phase on the UI thread until the timeline is idle, then calls `onIdle`. */
 function runFrameLoop(
   timeline: Timeline,
-  { phase, phaseTimestampMs, frameRequestId }: Playback,
+  { phase, lastFrame, frameRequestId }: Playback,
   onIdle: (durationMs: number) => void,
 ): void {
   "worklet";
   function handleFrame(timestampMs: number): void {
-    const previousTimestampMs = phaseTimestampMs.get();
-    const elapsedMs = timestampMs - (previousTimestampMs ?? timestampMs);
-    if (previousTimestampMs === null || isFrameDue(elapsedMs, timeline.maxFramesPerSecond)) {
-      phaseTimestampMs.set(timestampMs);
-      phase.set(advancePhase(phase.get(), elapsedMs, timeline.periodMs));
+    const frame = { timestampMs, periodMs: timeline.periodMs };
+    const previousFrame = lastFrame.get() ?? frame;
+    const elapsedMs = timestampMs - previousFrame.timestampMs;
+    if (lastFrame.get() === null || isFrameDue(elapsedMs, timeline.maxFramesPerSecond)) {
+      lastFrame.set(frame);
+      phase.set(advancePhase(phase.get(), elapsedMs, previousFrame.periodMs));
 
       const idleDurationMs = getIdleDurationMs(timeline, phase.get()) - WAKE_LEAD_MS;
       if (idleDurationMs > 0) {
@@ -71,16 +75,16 @@ function startPlayback(timeline: Timeline, playback: Playback): () => void {
 /** Returns the phase of `timeline`. It continues from its value after a pause or a new timeline. */
 export function useTimelinePhase(timeline: Timeline, isPaused: boolean): SharedValue<number> {
   const phase = useSharedValue(0);
-  const phaseTimestampMs = useSharedValue<number | null>(null);
+  const lastFrame = useSharedValue<Frame | null>(null);
   const frameRequestId = useSharedValue<number | null>(null);
   const isPlaying = !isPaused && getIdleDurationMs(timeline, 0) !== Infinity;
 
   useEffect(() => {
-    if (isPlaying) return startPlayback(timeline, { phase, phaseTimestampMs, frameRequestId });
+    if (isPlaying) return startPlayback(timeline, { phase, lastFrame, frameRequestId });
     // Scheduled, so that it follows the cancellation of the previous frame loop.
-    scheduleOnUI(() => phaseTimestampMs.set(null));
+    scheduleOnUI(() => lastFrame.set(null));
     return undefined;
-  }, [timeline, isPlaying, phase, phaseTimestampMs, frameRequestId]);
+  }, [timeline, isPlaying, phase, lastFrame, frameRequestId]);
 
   return phase;
 }
