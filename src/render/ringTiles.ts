@@ -1,4 +1,4 @@
-import { createBox, createSquare, createUniformRaster, roundToPixel } from "./raster";
+import { createBox, createSquare, createUniformRaster, padBox, roundToPixel } from "./raster";
 import type { Box, Circle, RadialFalloff, RingTile } from "./scene";
 import { cutGradient } from "./slidingGradient";
 import {
@@ -32,7 +32,8 @@ export function createRingTiles(stroke: StrokeContext, { center, radius }: Circl
   const band = { innerRadius: radius - stroke.thickness / 2, outerRadius: radius + profileRadius };
   const bounds = createSquare(center, band.outerRadius + texelLength);
   const falloff: RadialFalloff = {
-    box: bounds,
+    // The wedges reach the bounds, where an antialiased edge of the box would leave them visible.
+    box: padBox(bounds, texelLength),
     center,
     profile: [
       { distance: Math.max(band.innerRadius - texelLength / 2, 0), alpha: 0 },

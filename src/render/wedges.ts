@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
 
 import { getCirclePoint } from "../geometry/perimeter";
-import { clipPolygon } from "../geometry/polygon";
+import { clipPolygon, type HalfPlane } from "../geometry/polygon";
 import type { Point } from "../geometry/types";
 import { interpolateLinearly, roundValue } from "../timeline/numbers";
 import { roundToPixel, translatePoint } from "./raster";
@@ -99,23 +99,38 @@ export function createOverlappingWedges(
     .reverse();
 }
 
+/** Returns the side ahead of the pixel row or column that is nearest to the start of a wedge. */
+function getHalfPlaneAhead(sweep: Sweep, wedgeIndex: number, density: number): HalfPlane {
+  const angle = getAngle(sweep, wedgeIndex);
+  const tangent = getTangent(sweep, angle);
+  const axis = Math.abs(tangent.x) > Math.abs(tangent.y) ? "x" : "y";
+  const limit = roundToPixel(getCirclePoint(sweep.center, sweep.radius, angle)[axis], density);
+  return { axis, limit, sign: Math.sign(tangent[axis]) };
+}
+
 /**
  * Cuts `outline` into wedges along pixel rows and columns. No pixel belongs to two of them, so a
  * translucent fill has no antialiasing seam and needs no mask.
  */
 export function createAbuttingWedges(sweep: Sweep, outline: Point[], density: number): Wedge[] {
-  const polygons: Point[][] = [];
-  let remainder = outline;
-  for (const wedgeIndex of range(1, sweep.wedgeCount)) {
-    const angle = getAngle(sweep, wedgeIndex);
-    const tangent = getTangent(sweep, angle);
-    const axis = Math.abs(tangent.x) > Math.abs(tangent.y) ? "x" : "y";
-    const limit = roundToPixel(getCirclePoint(sweep.center, sweep.radius, angle)[axis], density);
-    const sign = Math.sign(tangent[axis]);
-    polygons.push(clipPolygon(remainder, { axis, limit, sign: -sign }));
-    remainder = clipPolygon(remainder, { axis, limit, sign });
-  }
-  return [...polygons, remainder].flatMap((polygon, wedgeIndex) =>
-    polygon.length === 0 ? [] : [createWedge(sweep, wedgeIndex, polygon)],
+  const lastIndex = sweep.wedgeCount - 1;
+  // Cutting from both ends towards the middle leaves each adjacent edge with a single wedge.
+  const wedgeIndices = range(sweep.wedgeCount).map((order) =>
+    order % 2 === 0 ? order / 2 : lastIndex - (order - 1) / 2,
   );
+
+  const wedges: Wedge[] = [];
+  const addWedge = (wedgeIndex: number, polygon: Point[]): void => {
+    if (polygon.length > 0) wedges.push(createWedge(sweep, wedgeIndex, polygon));
+  };
+  let remainder = outline;
+  for (const wedgeIndex of wedgeIndices.slice(0, -1)) {
+    const isInFirstHalf = wedgeIndex < lastIndex / 2;
+    const ahead = getHalfPlaneAhead(sweep, isInFirstHalf ? wedgeIndex + 1 : wedgeIndex, density);
+    const behind = { ...ahead, sign: -ahead.sign };
+    addWedge(wedgeIndex, clipPolygon(remainder, isInFirstHalf ? behind : ahead));
+    remainder = clipPolygon(remainder, isInFirstHalf ? ahead : behind);
+  }
+  addWedge(wedgeIndices[lastIndex], remainder);
+  return wedges;
 }
