@@ -8,10 +8,8 @@ import Animated, {
 
 import { sampleKeyframes } from "../timeline/keyframes";
 import type { Scene, SceneLayer } from "./scene";
-import { CornerTileView } from "./CornerTileView";
-import { EdgeTileView } from "./EdgeTileView";
 import { HeadView } from "./HeadView";
-import { RingTileView } from "./RingTileView";
+import { StrokeTiles } from "./StrokeTiles";
 
 type Props = { scene: Scene; phase: DerivedValue<number> };
 
@@ -29,17 +27,9 @@ function LayerView({ scene, layer, phase }: Props & { layer: SceneLayer }): Reac
   const headProps = { scene, layer, position, opacity: headOpacity };
   return (
     <>
-      {layer.strokes.map(({ kind, edges, corners, rings }) => (
-        <Animated.View key={kind} style={[StyleSheet.absoluteFill, strokeStyle]}>
-          {edges.map((tile, index) => (
-            <EdgeTileView key={index} tile={tile} headDistance={headDistance} />
-          ))}
-          {corners.map((tile, index) => (
-            <CornerTileView key={index} tile={tile} headDistance={headDistance} />
-          ))}
-          {rings.map((tile, index) => (
-            <RingTileView key={index} tile={tile} position={position} />
-          ))}
+      {layer.strokes.map((stroke) => (
+        <Animated.View key={stroke.kind} style={[StyleSheet.absoluteFill, strokeStyle]}>
+          <StrokeTiles stroke={stroke} position={position} headDistance={headDistance} />
         </Animated.View>
       ))}
       {hasHead && <HeadView {...headProps} isClockwise />}
