@@ -30,7 +30,7 @@ const MIN_WEDGE_COUNT = 3;
 const MAX_WEDGE_COUNT = 16;
 
 /** A mask's cost grows with its area, most of which is empty around a thin halo. */
-const MAX_HALO_SIDE_PX = 56;
+const MAX_HALO_SIDE_PX = 64;
 
 function createSweep(stroke: StrokeContext, pathLength: number, layout: CornerLayout): Sweep {
   const { startAngle, clockwiseRange } = layout;
