@@ -7,6 +7,7 @@ import { EdgePreview } from "../../src/render/EdgePreview";
 import { createScene } from "../../src/render/createScene";
 import { SceneView } from "../../src/render/SceneView";
 import { compileTimeline } from "../../src/timeline/compileTimeline";
+import { createFrameRecorder } from "./frameRecorder";
 import type { PreviewRequest } from "./previewRequest";
 
 const density = PixelRatio.get();
@@ -53,4 +54,5 @@ function Harness(): ReactElement | null {
   );
 }
 
+window.frameRecorder = createFrameRecorder();
 registerRootComponent(Harness);
