@@ -69,3 +69,13 @@ test("an edit shows its color at the head's position before the next frame", asy
   expect(behind).toEqual([0, 0, expect.closeTo(252, -1)]);
   expect(ahead).toEqual([0, 0, 0]);
 });
+
+test("React commits once for an edit and never for a frame", async ({ page }) => {
+  const display = await SimulatedDisplay.open(page, 60);
+  await display.start(createRequest({ thickness: 3 }));
+
+  await display.render(createRequest({ thickness: 4 }));
+  const records = await display.record(100);
+
+  expect(records.map(({ reactCommitCount }) => reactCommitCount)).toEqual([1, 0, 0, 0, 0, 0]);
+});
