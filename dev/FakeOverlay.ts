@@ -160,7 +160,8 @@ export class FakeOverlay implements EdgeOverlay {
     const state = this.device.getState();
     const permissions = { ...state.permissions, [permission]: isGranted };
     const isServiceRunning = state.isServiceRunning && permissions.drawOverApps;
-    this.device.setState({ permissions, isServiceRunning });
+    if (this.isAppInForeground) this.startServiceIfEnabled({ permissions, isServiceRunning });
+    else this.device.setState({ permissions, isServiceRunning });
   }
 
   closeSettingsPage(): void {

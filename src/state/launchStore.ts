@@ -12,12 +12,12 @@ function refreshPlatformState(store: RootStore): Promise<unknown> {
 function subscribeToPlatformEvents(store: RootStore, { overlay, lifecycle }: Services): void {
   const { setDisplayInfo, refreshOverlay } = store.getState();
   overlay.addListener("displayChanged", setDisplayInfo);
-  overlay.addListener("statusChanged", (statusReport) => store.setState({ statusReport }));
-  overlay.addListener("turnedOffFromNotification", () => {
+  overlay.addListener("statusChanged", (statusReport) => {
+    store.setState({ statusReport });
+    // In split screen a permission can change while the app stays in the foreground.
     refreshOverlay().catch(logFailure);
   });
   lifecycle.addForegroundListener((isForeground) => {
-    store.setState({ isForeground });
     if (isForeground) refreshPlatformState(store).catch(logFailure);
   });
 }
@@ -39,6 +39,7 @@ function subscribeToForegroundStatus(store: RootStore): void {
 
 /** Loads the stored and native state, then keeps `store` and the native side in sync for good. */
 export async function launchStore(store: RootStore, services: Services): Promise<void> {
+  services.lifecycle.addForegroundListener((isForeground) => store.setState({ isForeground }));
   await store.getState().loadStorage();
   subscribeToPlatformEvents(store, services);
   await refreshPlatformState(store).catch(logFailure);
