@@ -6,18 +6,11 @@ import { createTheme } from "../src/ui/theme";
 import { DeviceControls } from "./DeviceControls";
 import { overlay } from "./fakeServices";
 import { OverlayWindow } from "./OverlayWindow";
+import { getPhoneLayout } from "./phoneLayout";
 import { SettingsPage, SystemPage } from "./SettingsPage";
-import {
-  CORNER_RADIUS,
-  createDisplayInfo,
-  createWindowMetrics,
-  PHONE_SIZE,
-} from "./simulatedDisplay";
+import { CORNER_RADIUS, createDisplayInfo, createWindowMetrics } from "./simulatedDisplay";
 import { SystemBars } from "./SystemBars";
-import { FONT_SCALE, IS_FRAME_ENABLED } from "./urlOptions";
-
-const MIN_FRAMED_WINDOW_SIZE = { width: 820, height: 560 };
-const FRAME_MARGIN = 20;
+import { FONT_SCALE } from "./urlOptions";
 
 const Desktop = styled.View`
   flex: 1;
@@ -45,14 +38,7 @@ const Sidebar = styled.View`
 export function SimulatedPhone({ children }: PropsWithChildren): ReactNode {
   const browser = useWindowDimensions();
   const [isShadeOpen, setIsShadeOpen] = useState(false);
-  const isFramed =
-    IS_FRAME_ENABLED &&
-    browser.width >= MIN_FRAMED_WINDOW_SIZE.width &&
-    browser.height >= MIN_FRAMED_WINDOW_SIZE.height;
-  const width = isFramed ? PHONE_SIZE.width : browser.width;
-  const height = isFramed
-    ? Math.min(PHONE_SIZE.height, browser.height - 2 * FRAME_MARGIN)
-    : browser.height;
+  const { isFramed, width, height } = getPhoneLayout(browser);
 
   const theme = useMemo(
     () => createTheme(createWindowMetrics({ width, height }, FONT_SCALE)),

@@ -1,12 +1,15 @@
+import { Dimensions } from "react-native";
+
 import { nativeAppLifecycle } from "../src/state/appLifecycle";
 import { FakeAppLifecycle } from "./FakeAppLifecycle";
 import { FakeOverlay } from "./FakeOverlay";
-import { createDisplayInfo, PHONE_SIZE } from "./simulatedDisplay";
+import { getPhoneLayout } from "./phoneLayout";
+import { createDisplayInfo } from "./simulatedDisplay";
 
 export const lifecycle = new FakeAppLifecycle();
 export const overlay = new FakeOverlay(
   lifecycle,
-  createDisplayInfo(PHONE_SIZE, window.devicePixelRatio),
+  createDisplayInfo(getPhoneLayout(Dimensions.get("window")), window.devicePixelRatio),
 );
 
 // A hidden tab stands in for the app in the background.

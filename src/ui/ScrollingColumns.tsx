@@ -2,7 +2,12 @@ import type { ReactNode } from "react";
 import { ScrollView } from "react-native-gesture-handler";
 import styled from "styled-components/native";
 
-type ScrollingColumnsProps = { first: ReactNode; second: ReactNode; paddingBottom: number };
+type ScrollingColumnsProps = {
+  header: ReactNode;
+  first: ReactNode;
+  second: ReactNode;
+  paddingBottom: number;
+};
 
 const Columns = styled.View`
   flex-direction: ${({ theme }) => (theme.layout.hasTwoColumns ? "row" : "column")};
@@ -14,10 +19,11 @@ const AdaptiveColumn = styled.View`
 `;
 
 /**
- * Scrolls `first` and `second` side by side in a wide window and stacked in a narrow one. Both
- * layouts are one element tree, so rotating keeps the state of the children.
+ * Scrolls `header` above `first` and `second`, which are side by side in a wide window and stacked
+ * in a narrow one. Both layouts are one element tree, so rotating keeps the state of the children.
  */
 export function ScrollingColumns({
+  header,
   first,
   second,
   paddingBottom,
@@ -28,6 +34,7 @@ export function ScrollingColumns({
       showsVerticalScrollIndicator={false}
       fadingEdgeLength={24}
     >
+      {header}
       <Columns>
         <AdaptiveColumn>{first}</AdaptiveColumn>
         <AdaptiveColumn>{second}</AdaptiveColumn>

@@ -64,7 +64,7 @@ export function Stepper(props: NumericControlProps): ReactNode {
   return (
     <Container>
       <Text>{props.label}</Text>
-      <Row $gap={4}>
+      <Row $gap={4} style={{ marginLeft: "auto" }}>
         <StepButton {...props} direction={-1} />
         <ValueText aria-live="polite">{props.valueText}</ValueText>
         <StepButton {...props} direction={1} />

@@ -54,6 +54,8 @@ type Layout = {
   /** Distance from each window edge to the content, which leaves the edge to the light. */
   padding: EdgeInsets;
   contentWidth: number;
+  /** `contentWidth`, or half of it in a window with two columns. */
+  columnWidth: number;
   maxColumnWidth: number;
   hasTwoColumns: boolean;
   isLandscape: boolean;
@@ -78,6 +80,7 @@ function createLayout({ width, height, insets }: WindowMetrics): Layout {
       right: insets.right + sideMargin,
     },
     contentWidth,
+    columnWidth: hasTwoColumns ? contentWidth / 2 : contentWidth,
     maxColumnWidth: MAX_COLUMN_WIDTH,
     hasTwoColumns,
     isLandscape: hasTwoColumns && width > height,

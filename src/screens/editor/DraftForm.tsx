@@ -19,6 +19,10 @@ import { HaloSection } from "./HaloSection";
 import { MotionSection } from "./MotionSection";
 import { useDraftActions } from "./useDraftActions";
 
+const HeaderActions = styled.View`
+  width: 49%;
+`;
+
 const Footer = styled.View`
   padding: 12px 0 ${({ theme }) => theme.layout.padding.bottom}px;
 `;
@@ -38,14 +42,14 @@ export function DraftForm({ isNewLook }: { isNewLook: boolean }): ReactNode {
     <>
       <ScreenHeader title={isNewLook ? t("looks.new") : name}>
         <EditedBadge />
-        {isLandscape && actions}
+        {isLandscape && <HeaderActions>{actions}</HeaderActions>}
       </ScreenHeader>
       <FlexColumn>
         <ScrollingColumns
           paddingBottom={paddingBottom}
+          header={<EffectSection />}
           first={
             <>
-              <EffectSection />
               <ColorsSection />
               <MotionSection />
             </>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import styled from "styled-components/native";
 
 import { useRootState } from "../../state/hooks";
 import { selectDraft } from "../../state/selectors";
@@ -7,6 +8,11 @@ import { ActionButton, ActionRow } from "../../ui/Button";
 import { useFeedback } from "../common/useFeedback";
 import { useSubmit } from "../common/useSubmit";
 import { useDraftActions } from "./useDraftActions";
+
+/** The primary action takes an equal share of the row, although its label is short. */
+const ApplyButton = styled(ActionButton)<{ $columnCount: number }>`
+  min-width: ${({ $columnCount }) => 96 / $columnCount}%;
+`;
 
 export function EditorActions({ onSaveAsNew }: { onSaveAsNew: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -20,10 +26,10 @@ export function EditorActions({ onSaveAsNew }: { onSaveAsNew: () => void }): Rea
         <ActionButton label={t("action.save")} onPress={() => submitAction(saveDraft)} />
       )}
       <ActionButton label={t("action.saveAsNew")} onPress={onSaveAsNew} />
-      <ActionButton
+      <ApplyButton
         label={t("action.apply")}
         variant="primary"
-        style={{ minWidth: canOverwrite ? "30%" : "48%" }}
+        $columnCount={canOverwrite ? 3 : 2}
         onPress={() => submitAction(applyDraft)}
       />
     </ActionRow>

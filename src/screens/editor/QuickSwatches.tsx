@@ -14,9 +14,11 @@ const Container = styled(Row)`
   margin: 0 -10px;
 `;
 
+/** Narrower windows get two rows, since one row would make the swatches too small to tap. */
+const MIN_SINGLE_ROW_WINDOW_WIDTH = 372;
+
 const Cell = styled.View`
-  width: ${Math.floor(100 / QUICK_COLORS.length)}%;
-  min-width: ${({ theme }) => theme.touchTargetSize}px;
+  width: ${({ theme }) => (theme.window.width >= MIN_SINGLE_ROW_WINDOW_WIDTH ? 14 : 22)}%;
   align-items: center;
 `;
 

@@ -18,6 +18,7 @@ import { LookTitle } from "./LookTitle";
 
 const Container = styled.View`
   flex-grow: 1;
+  flex-basis: ${({ theme }) => (theme.layout.isLandscape ? "0px" : "auto")};
 `;
 
 const GlowArea = styled.View`

@@ -13,8 +13,6 @@ import { LauncherPreview } from "./LauncherPreview";
 const Content = styled.View(
   ({ theme: { layout, window } }) => `
   flex-grow: 1;
-  flex-direction: ${layout.isLandscape ? "row" : "column"};
-  column-gap: 24px;
   padding-top: ${layout.padding.top - window.insets.top}px;
   padding-right: ${layout.padding.right}px;
   padding-bottom: ${layout.padding.bottom}px;
@@ -23,9 +21,10 @@ const Content = styled.View(
 `,
 );
 
-const LookColumn = styled.View`
+const Panes = styled.View`
   flex-grow: 1;
-  flex-basis: ${({ theme }) => (theme.layout.isLandscape ? "0px" : "auto")};
+  flex-direction: ${({ theme }) => (theme.layout.isLandscape ? "row" : "column")};
+  column-gap: 24px;
 `;
 
 export function HomeScreen(): ReactNode {
@@ -40,11 +39,11 @@ export function HomeScreen(): ReactNode {
       >
         <ScrollView contentContainerStyle={{ flexGrow: 1 }} showsVerticalScrollIndicator={false}>
           <Content>
-            <LookColumn>
-              <HomeHeader />
+            <HomeHeader />
+            <Panes>
               <ActiveLookPanel onHoldChange={setIsLauncherVisible} />
-            </LookColumn>
-            <HomeControls />
+              <HomeControls />
+            </Panes>
           </Content>
         </ScrollView>
       </FlexColumn>

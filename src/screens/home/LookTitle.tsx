@@ -7,6 +7,7 @@ import type { Look } from "../../look/look";
 import { countCodePoints } from "../../look/names";
 import { ColorGradient } from "../../ui/ColorGradient";
 import { CenteredText } from "../../ui/Text";
+import type { Theme } from "../../ui/theme";
 
 const COLOR_BAR_SIZE = { width: 96, height: 5 };
 
@@ -30,16 +31,26 @@ const Name = styled(CenteredText)`
   margin: 0 16px 4px;
 `;
 
+/** Returns the largest type that sets `name` on one line, a smaller one for two lines, or the smallest. */
+function getNameVariant(
+  name: string,
+  { layout, typography, window }: Theme,
+): keyof Theme["typography"] {
+  const lineWidth = layout.isLandscape ? layout.columnWidth : layout.contentWidth;
+  const singleLineSize =
+    lineWidth / (countCodePoints(name) * GLYPH_WIDTH_FACTOR * window.fontScale);
+  if (typography.display.size <= singleLineSize) return "display";
+  return typography.displaySmall.size <= 2 * singleLineSize ? "displaySmall" : "title";
+}
+
 export function LookTitle({ name, colors }: Pick<Look, "name" | "colors">): ReactNode {
   const { t } = useTranslation();
-  const { layout, typography } = useTheme();
+  const theme = useTheme();
   const gradientId = useId();
-  const nameWidth = countCodePoints(name) * typography.display.size * GLYPH_WIDTH_FACTOR;
-  const availableWidth = layout.isLandscape ? layout.contentWidth / 2 : layout.contentWidth;
   return (
     <Container>
       <Overline variant="caption">{t("home.activeLook")}</Overline>
-      <Name variant={nameWidth <= availableWidth ? "display" : "displaySmall"}>{name}</Name>
+      <Name variant={getNameVariant(name, theme)}>{name}</Name>
       <Svg {...COLOR_BAR_SIZE}>
         <ColorGradient id={gradientId} colors={colors} x2={1} y2={0} />
         <Rect {...COLOR_BAR_SIZE} rx={COLOR_BAR_SIZE.height / 2} fill={`url(#${gradientId})`} />

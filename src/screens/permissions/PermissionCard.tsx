@@ -6,20 +6,30 @@ import { useRootState } from "../../state/hooks";
 import type { Permission } from "../../state/overlaySlice";
 import { Button } from "../../ui/Button";
 import { Icon, type IconName } from "../../ui/Icon";
-import { Card, Circle, FlexColumn, WrappingRow } from "../../ui/layout";
+import { Card, Circle, FlexColumn, Row, WrappingRow } from "../../ui/layout";
 import { StatusText } from "../../ui/StatusText";
 import { Text } from "../../ui/Text";
 import { useOpenSettings } from "../common/useOpenSettings";
 
+const ICON_SIZE = 48;
+const ICON_GAP = 14;
+
+/** Below this width the status and its button need the space under the icon too. */
+const MIN_INDENTED_CARD_WIDTH = 360;
+
 const Container = styled(Card)`
-  flex-direction: row;
-  gap: 14px;
+  gap: 12px;
   padding: 16px 16px 14px 18px;
 `;
 
+const Description = styled(Row)`
+  align-items: flex-start;
+  gap: ${ICON_GAP}px;
+`;
+
 const StatusRow = styled(WrappingRow)`
-  margin-top: 8px;
   gap: 8px;
+  padding-left: ${({ theme: { layout, window } }) => (layout.columnWidth / window.fontScale >= MIN_INDENTED_CARD_WIDTH ? ICON_SIZE + ICON_GAP : 0)}px;
 `;
 
 export function PermissionCard({
@@ -36,29 +46,31 @@ export function PermissionCard({
   const name = t(`permissions.${permission}`);
   return (
     <Container role="group" aria-label={name}>
-      <Circle $size={48} $color={colors.control}>
-        <Icon name={icon} />
-      </Circle>
-      <FlexColumn $gap={3}>
-        <Text role="heading" variant="heading">
-          {name}
-        </Text>
-        <Text variant="secondary" color="secondary">
-          {t(`permissions.${permission}Body`)}
-        </Text>
-        <StatusRow aria-live="polite">
-          <StatusText
-            tone={isGranted ? "success" : "warning"}
-            message={t(isGranted ? "permissions.granted" : "permissions.notGranted")}
-          />
-          <Button
-            label={t("action.openSettings")}
-            aria-label={t("permissions.openSettingsFor", { name })}
-            variant={isGranted ? "secondary" : "primary"}
-            onPress={() => openSettings(permission)}
-          />
-        </StatusRow>
-      </FlexColumn>
+      <Description>
+        <Circle $size={ICON_SIZE} $color={colors.control}>
+          <Icon name={icon} />
+        </Circle>
+        <FlexColumn $gap={3}>
+          <Text role="heading" variant="heading">
+            {name}
+          </Text>
+          <Text variant="secondary" color="secondary">
+            {t(`permissions.${permission}Body`)}
+          </Text>
+        </FlexColumn>
+      </Description>
+      <StatusRow aria-live="polite">
+        <StatusText
+          tone={isGranted ? "success" : "warning"}
+          message={t(isGranted ? "permissions.granted" : "permissions.notGranted")}
+        />
+        <Button
+          label={t("action.openSettings")}
+          aria-label={t("permissions.openSettingsFor", { name })}
+          variant={isGranted ? "secondary" : "primary"}
+          onPress={() => openSettings(permission)}
+        />
+      </StatusRow>
     </Container>
   );
 }

@@ -5,6 +5,7 @@ import styled, { useTheme } from "styled-components/native";
 import { Column, FlexColumn } from "../../ui/layout";
 import { Note } from "../../ui/Note";
 import { ScrollingColumns } from "../../ui/ScrollingColumns";
+import { SectionHeader } from "../../ui/SectionHeader";
 import { Text } from "../../ui/Text";
 import { PaddedScreen } from "../common/Screen";
 import { ScreenHeader } from "../common/ScreenHeader";
@@ -13,25 +14,28 @@ import { PermissionCard } from "./PermissionCard";
 import { PlatformLimits } from "./PlatformLimits";
 
 const Introduction = styled(Text)`
-  padding: 4px 6px 10px;
+  padding: 4px 6px ${({ theme }) => (theme.layout.hasTwoColumns ? 0 : 20)}px;
 `;
 
 export function PermissionsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { padding } = useTheme().layout;
+  const { hasTwoColumns, padding } = useTheme().layout;
   return (
     <PaddedScreen>
       <ScreenHeader title={t("permissions.title")} />
       <FlexColumn>
         <ScrollingColumns
           paddingBottom={padding.bottom}
+          header={<Introduction color="secondary">{t("permissions.intro")}</Introduction>}
           first={
-            <Column $gap={10}>
-              <Introduction color="secondary">{t("permissions.intro")}</Introduction>
-              <PermissionCard permission="drawOverApps" icon="layers" />
-              <PermissionCard permission="notifications" icon="notifications" />
-              <PermissionCard permission="runAtStartup" icon="restart_alt" />
-            </Column>
+            <>
+              {hasTwoColumns && <SectionHeader title={t("overlay.title")} />}
+              <Column $gap={10}>
+                <PermissionCard permission="drawOverApps" icon="layers" />
+                <PermissionCard permission="notifications" icon="notifications" />
+                <PermissionCard permission="runAtStartup" icon="restart_alt" />
+              </Column>
+            </>
           }
           second={
             <Column $gap={12}>
