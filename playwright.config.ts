@@ -1,5 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
+import { PHONE_SIZE } from "./dev/simulatedDisplay";
 import { findChromium, PHONE_DENSITY } from "./tools/chromium";
 
 const APP_URL = "http://127.0.0.1:4171";
@@ -13,6 +14,12 @@ const WEB_EXPORTS = [
 const PARITY_TESTS = "parity.spec.ts";
 
 const executablePath = findChromium();
+const appOptions = {
+  baseURL: APP_URL,
+  viewport: PHONE_SIZE,
+  locale: "en-GB",
+  launchOptions: { executablePath },
+};
 const harnessOptions = {
   baseURL: HARNESS_URL,
   // An emulated fractional deviceScaleFactor draws seams that a real display does not have.
@@ -34,16 +41,8 @@ export default defineConfig({
     reuseExistingServer: !process.env.CI,
   })),
   projects: [
-    {
-      name: "app",
-      testDir: "e2e/app",
-      use: {
-        baseURL: APP_URL,
-        viewport: { width: 412, height: 915 },
-        locale: "en-GB",
-        launchOptions: { executablePath },
-      },
-    },
+    { name: "app", testDir: "e2e/app", use: appOptions },
+    { name: "screenshots", testDir: "e2e/screenshots", use: appOptions },
     { name: "renderer", testDir: "e2e/renderer", testIgnore: PARITY_TESTS, use: harnessOptions },
     { name: "parity", testDir: "e2e/renderer", testMatch: PARITY_TESTS, use: harnessOptions },
   ],
