@@ -38,8 +38,10 @@ document.adoptedStyleSheets.push(fontScaleSheet);
 document.addEventListener(
   "scroll",
   ({ target }) => {
-    if (target instanceof Element && getComputedStyle(target).overflowY === "hidden")
+    if (target instanceof Element && getComputedStyle(target).overflowY === "hidden") {
       target.scrollTop = 0;
+      target.scrollLeft = 0;
+    }
   },
   { capture: true },
 );

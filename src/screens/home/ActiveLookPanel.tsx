@@ -27,9 +27,11 @@ const GlowArea = styled.View`
   pointer-events: none;
 `;
 
-const Footnote = styled(CenteredText)`
+/** Transparent rather than unmounted behind the snackbar, so that the look's name does not move. */
+const Footnote = styled(CenteredText)<{ $isCovered: boolean }>`
   min-height: 28px;
   padding: 0 12px 12px;
+  opacity: ${({ $isCovered }) => ($isCovered ? 0 : 1)};
 `;
 
 export function ActiveLookPanel({
@@ -42,6 +44,7 @@ export function ActiveLookPanel({
   const { name, colors, effect } = useRootState(selectActiveLook);
   const { index, count } = useRootState(selectLookPosition);
   const isEdited = useRootState(selectIsEdited);
+  const hasNotice = useRootState((state) => state.notice !== null);
   const { requestActivation, replaceEditsSheet } = useLookSelection();
   const [isHintVisible, setIsHintVisible] = useState(() => !store.getState().appState.firstRunDone);
   useEffect(() => store.getState().cacheAppState({ firstRunDone: true }), [store]);
@@ -75,7 +78,7 @@ export function ActiveLookPanel({
         </View>
         {isEdited && <EditedShortcut />}
       </LookPager>
-      <Footnote variant="caption" color="secondary">
+      <Footnote $isCovered={hasNotice} variant="caption" color="secondary">
         {effect === "steady" ? t("effect.burnIn") : hint}
       </Footnote>
       <Snackbar />
