@@ -1,6 +1,9 @@
 import { expect, test } from "@playwright/test";
 import initializeCanvasKit, { type CanvasKit } from "canvaskit-wasm";
+import * as fc from "fast-check";
 
+import { lookSettingsArbitrary, PROPERTY_SEED } from "../../test/arbitraries";
+import { createLook } from "../../test/looks";
 import { recordFrames, type Recording } from "../../tools/kotlin/recordFrames";
 import { capturePreview } from "../harness/capturePreview";
 import { PARITY_CASES } from "./parityCases";
@@ -38,4 +41,13 @@ PARITY_CASES.forEach(({ title, request: { look, display, phases } }, caseIndex) 
       expect(difference, label).toBeLessThanOrEqual(maxDifference);
     }
   });
+});
+
+test("the Kotlin core builds a scene from the JSON of any valid look", () => {
+  const { display } = PARITY_CASES[0].request;
+  const requests = fc
+    .sample(lookSettingsArbitrary, { seed: PROPERTY_SEED, numRuns: 200 })
+    .map((settings) => ({ look: createLook(settings), display, phases: [] }));
+
+  expect(recordFrames(requests)).toHaveLength(requests.length);
 });
