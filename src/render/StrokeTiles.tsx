@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { memo, type ReactElement } from "react";
 import type { DerivedValue } from "react-native-reanimated";
 

@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit";
+import { clamp } from "es-toolkit/math/clamp";
 
 import type { Perimeter } from "../geometry/perimeter";
 import type { Point } from "../geometry/types";

@@ -1,4 +1,4 @@
-import { range } from "es-toolkit";
+import { range } from "es-toolkit/math/range";
 
 import { getCirclePoint } from "../geometry/perimeter";
 import { clipPolygon, type HalfPlane } from "../geometry/polygon";

@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit";
+import { clamp } from "es-toolkit/math/clamp";
 import { deviceType, DeviceType } from "expo-device";
 import { Dimensions } from "react-native";
 

@@ -1,4 +1,5 @@
-import { isEqual, throttle } from "es-toolkit";
+import { throttle } from "es-toolkit/function/throttle";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 
 import type { Look } from "../look/look";
 import type { EdgeOverlay } from "../overlay/EdgeOverlay";

@@ -1,4 +1,5 @@
-import { isEqual, orderBy } from "es-toolkit";
+import { orderBy } from "es-toolkit/array/orderBy";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 
 import type { Look } from "../look/look";
 import { DEFAULT_APP_STATE, type AppState } from "../storage/appState";

@@ -1,5 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { attempt, isPlainObject, uniqBy } from "es-toolkit";
+import { uniqBy } from "es-toolkit/array/uniqBy";
+import { isPlainObject } from "es-toolkit/predicate/isPlainObject";
+import { attempt } from "es-toolkit/util/attempt";
 import pLimit from "p-limit";
 import * as z from "zod";
 

@@ -1,4 +1,5 @@
-import { chunk, clamp } from "es-toolkit";
+import { chunk } from "es-toolkit/array/chunk";
+import { clamp } from "es-toolkit/math/clamp";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { LayoutRectangle } from "react-native";

@@ -1,5 +1,5 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
-import { noop } from "es-toolkit";
+import { noop } from "es-toolkit/function/noop";
 import { createContext, useMemo, useState, type PropsWithChildren, type ReactNode } from "react";
 
 import { FlexColumn } from "./layout";

@@ -1,4 +1,4 @@
-import { noop } from "es-toolkit";
+import { noop } from "es-toolkit/function/noop";
 import { AndroidHaptics, performAndroidHapticsAsync } from "expo-haptics";
 
 /** These constants exist on every supported API level and need no VIBRATE permission. */

@@ -1,4 +1,5 @@
-import { clamp, range } from "es-toolkit";
+import { clamp } from "es-toolkit/math/clamp";
+import { range } from "es-toolkit/math/range";
 import type { ReactNode } from "react";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useTheme } from "styled-components/native";
