@@ -28,6 +28,7 @@ const Panes = styled.View`
 
 const Pane = styled.View<{ $weight: number }>`
   gap: 12px;
+  justify-content: space-between;
   ${({ theme, $weight }) => (theme.layout.isLandscape ? `flex: ${$weight};` : "")}
 `;
 

@@ -13,7 +13,7 @@ const UPSCALE_FACTOR = 3;
 
 /** These limits keep the contrast of white text above 4.5:1 over the glow of any colors. */
 const BASE_LUMINANCE = 0.08;
-const HIGHLIGHT_LUMINANCE = 0.2;
+const HIGHLIGHT_LUMINANCE = 0.16;
 
 const FALLOFF_STOPS = Array.from({ length: 13 }, (_, index) => {
   const offset = index / 12;

@@ -15,6 +15,7 @@ const Container = styled.View`
   width: ${({ theme }) => (theme.layout.isLandscape ? 48 : 100)}%;
   max-width: ${({ theme }) => theme.layout.maxColumnWidth}px;
   gap: 10px;
+  padding-top: ${({ theme }) => (theme.layout.isLandscape ? 8 : 0)}px;
 `;
 
 export function HomeControls(): ReactNode {

@@ -22,7 +22,7 @@ const Container = styled.View`
 const Overline = styled(CenteredText)`
   text-transform: uppercase;
   letter-spacing: 1.5px;
-  opacity: 0.8;
+  opacity: 0.85;
 `;
 
 const Name = styled(CenteredText)`
