@@ -1,12 +1,6 @@
-import type { Calibration, Look, LookSettings } from "../look/look";
-import { createSnapshot, pickChangedCalibration } from "../look/settings";
-import type { AppState } from "../storage/appState";
-import {
-  selectActiveLook,
-  selectDeviceCalibration,
-  selectIsEdited,
-  selectSourceLook,
-} from "./selectors";
+import type { Look, LookSettings } from "../look/look";
+import { createSnapshot } from "../look/settings";
+import { selectActiveLook, selectSourceLook } from "./selectors";
 import type { SliceContext } from "./store";
 
 export type ActiveLookSlice = {
@@ -16,7 +10,6 @@ export type ActiveLookSlice = {
   activateLook: (id: string) => Promise<void>;
   /** Applies `edits` over the active look without saving a look. */
   applyEdits: (edits: Partial<LookSettings>) => Promise<void>;
-  calibrateBuiltInLooks: (calibration: Calibration) => Promise<void>;
 };
 
 export function createActiveLookSlice({ getState, runExclusively }: SliceContext): ActiveLookSlice {
@@ -26,29 +19,14 @@ export function createActiveLookSlice({ getState, runExclusively }: SliceContext
     activateLook: (id) =>
       runExclusively(() => getState().writeAppState({ activeLookId: id, appliedDraft: null })),
 
-    applyEdits: (edits) =>
-      runExclusively(() => {
+    applyEdits: async (edits) => {
+      await getState().recoverAppliedEdits();
+      await runExclusively(() => {
         const state = getState();
         const sourceLook = selectSourceLook(state);
         const appliedDraft = createSnapshot({ ...selectActiveLook(state), ...edits }, sourceLook);
         return state.writeAppState({ activeLookId: sourceLook.id, appliedDraft });
-      }),
-
-    calibrateBuiltInLooks: (calibration) =>
-      runExclusively(() => {
-        const state = getState();
-        const sourceLook = selectSourceLook(state);
-        const patch: Partial<AppState> = {
-          calibration: pickChangedCalibration(calibration, selectDeviceCalibration(state)),
-        };
-        // Calibration values in the applied edits would hide the new ones.
-        if (sourceLook.builtIn && selectIsEdited(state)) {
-          patch.appliedDraft = createSnapshot(
-            { ...selectActiveLook(state), ...calibration },
-            { ...sourceLook, ...calibration },
-          );
-        }
-        return state.writeAppState(patch);
-      }),
+      });
+    },
   };
 }

@@ -3,6 +3,12 @@ import { createTestStore, PHONE_DISPLAY } from "../../test/createTestStore";
 import { selectActiveLook } from "./selectors";
 
 jest.useFakeTimers();
+jest.mock("expo-device", () => {
+  const { DeviceType } = jest.requireActual("expo-device");
+  return { DeviceType, deviceType: DeviceType.PHONE };
+});
+
+afterEach(() => jest.restoreAllMocks());
 
 test("a built-in look takes its corners and hole from the display", async () => {
   const { store } = await createTestStore();
@@ -56,4 +62,15 @@ test("the display is read again on return to the foreground", async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   expect(selectActiveLook(store.getState()).cornerTop).toBe(32);
+});
+
+test("a tablet without reported corners gets the tablet radius", async () => {
+  const device = jest.requireMock("expo-device");
+  jest.replaceProperty(device, "deviceType", device.DeviceType.TABLET);
+
+  const { store } = await createTestStore({
+    displayInfo: { ...PHONE_DISPLAY, cornerRadiiPx: null },
+  });
+
+  expect(selectActiveLook(store.getState()).cornerTop).toBe(16);
 });

@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 
 import { MAX_COLOR_COUNT, MIN_COLOR_COUNT } from "../look/limits";
 import type { Look, LookSettings } from "../look/look";
-import { selectActiveLook, selectDeviceCalibration, selectDraft } from "./selectors";
+import { selectActiveLook, selectDeviceCalibration } from "./selectors";
 import type { SliceContext } from "./store";
 
 const INITIAL_RING_RADIUS = 12;
@@ -40,6 +40,12 @@ export function createColorEntry(color: string): ColorEntry {
 }
 
 export function createDraftSlice({ getState, setState }: SliceContext): DraftSlice {
+  /** Does nothing without a draft: a gesture or a write can complete after the Editor has closed. */
+  function updateDraft(createPatch: (draft: Draft) => Partial<Draft>): void {
+    const { draft } = getState();
+    if (draft !== null) setState({ draft: { ...draft, ...createPatch(draft) } });
+  }
+
   return {
     draft: null,
 
@@ -52,38 +58,30 @@ export function createDraftSlice({ getState, setState }: SliceContext): DraftSli
 
     closeDraft: () => setState({ draft: null }),
 
-    editDraft: (edits) => {
-      const draft = selectDraft(getState());
-      setState({ draft: { ...draft, look: { ...draft.look, ...edits } } });
-    },
+    editDraft: (edits) => updateDraft(({ look }) => ({ look: { ...look, ...edits } })),
 
     setDraftColors: (colorEntries) => {
       if (colorEntries.length < MIN_COLOR_COUNT || colorEntries.length > MAX_COLOR_COUNT) return;
-      const draft = selectDraft(getState());
       const colors = colorEntries.map(({ color }) => color);
-      setState({ draft: { ...draft, colorEntries, look: { ...draft.look, colors } } });
+      updateDraft(({ look }) => ({ colorEntries, look: { ...look, colors } }));
     },
 
-    setDraftRingOn: (holeRingOn) => {
-      const { holeRadius } = selectDraft(getState()).look;
-      const needsRadius = holeRingOn && holeRadius === 0;
-      getState().editDraft({
-        holeRingOn,
-        holeRadius: needsRadius ? INITIAL_RING_RADIUS : holeRadius,
-      });
-    },
+    setDraftRingOn: (holeRingOn) =>
+      updateDraft(({ look }) => {
+        const needsRadius = holeRingOn && look.holeRadius === 0;
+        const holeRadius = needsRadius ? INITIAL_RING_RADIUS : look.holeRadius;
+        return { look: { ...look, holeRingOn, holeRadius } };
+      }),
 
-    resetDraftCalibration: () => {
-      const calibration = selectDeviceCalibration(getState());
-      // The ring switch is a preference, so it stays on if the device reports a hole to trace.
-      const holeRingOn = selectDraft(getState()).look.holeRingOn && calibration.holeRadius > 0;
-      getState().editDraft({ ...calibration, holeRingOn });
-    },
+    resetDraftCalibration: () =>
+      updateDraft(({ look }) => {
+        const calibration = selectDeviceCalibration(getState());
+        // The ring switch is a preference, so it stays on if the device reports a hole to trace.
+        const holeRingOn = look.holeRingOn && calibration.holeRadius > 0;
+        return { look: { ...look, ...calibration, holeRingOn } };
+      }),
 
-    updateDraftBaseline: (settings) => {
-      const { draft } = getState();
-      if (draft === null) return;
-      setState({ draft: { ...draft, baseline: { ...draft.baseline, ...settings } } });
-    },
+    updateDraftBaseline: (settings) =>
+      updateDraft(({ baseline }) => ({ baseline: { ...baseline, ...settings } })),
   };
 }

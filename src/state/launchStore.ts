@@ -10,7 +10,7 @@ function refreshPlatformState(store: RootStore): Promise<unknown> {
 }
 
 function subscribeToPlatformEvents(store: RootStore, { overlay, lifecycle }: Services): void {
-  const { setDisplayInfo, refreshOverlay } = store.getState();
+  const { setDisplayInfo, refreshOverlay, setNotice } = store.getState();
   overlay.addListener("displayChanged", setDisplayInfo);
   overlay.addListener("statusChanged", (statusReport) => {
     store.setState({ statusReport });
@@ -19,6 +19,7 @@ function subscribeToPlatformEvents(store: RootStore, { overlay, lifecycle }: Ser
   });
   lifecycle.addForegroundListener((isForeground) => {
     if (isForeground) refreshPlatformState(store).catch(logFailure);
+    else setNotice(null);
   });
 }
 
@@ -37,7 +38,7 @@ function subscribeToForegroundStatus(store: RootStore): void {
   );
 }
 
-/** Loads the stored and native state, then keeps `store` and the native side in sync for good. */
+/** Loads the stored and native state. The subscriptions last as long as the JavaScript runtime. */
 export async function launchStore(store: RootStore, services: Services): Promise<void> {
   services.lifecycle.addForegroundListener((isForeground) => store.setState({ isForeground }));
   await store.getState().loadStorage();

@@ -16,6 +16,11 @@ export type StorageSlice = {
   /** Never rejects: a failed read sets its flag and keeps the current values. */
   loadStorage: () => Promise<void>;
   reloadUserLooks: () => Promise<void>;
+  /**
+   * A failed read hides stored applied edits behind the fallback look. This repeats such a read, and
+   * rejects if it fails again, so it must precede any change of the active look.
+   */
+  recoverAppliedEdits: () => Promise<void>;
   /** For the user's choices: `patch` takes effect only after it is stored. */
   writeAppState: (patch: Partial<AppState>) => Promise<void>;
   /** For values that can be derived again: `patch` takes effect at once; a failed write is logged. */
@@ -25,22 +30,21 @@ export type StorageSlice = {
 export function createStorageSlice(context: SliceContext): StorageSlice {
   const { lookStore, getState, setState, runExclusively } = context;
 
-  async function loadUserLooks(): Promise<void> {
-    try {
-      await getState().reloadUserLooks();
-    } catch (error) {
-      logFailure(error);
-      setState({ areLooksUnreadable: true });
-    }
+  async function reloadAppState(): Promise<void> {
+    setState({ appState: await lookStore.getState(), isAppStateUnreadable: false });
   }
 
-  async function loadAppState(): Promise<void> {
-    try {
-      setState({ appState: await lookStore.getState(), isAppStateUnreadable: false });
-    } catch (error) {
-      logFailure(error);
-      setState({ isAppStateUnreadable: true });
-    }
+  async function reloadUserLooks(): Promise<void> {
+    const { looks, isCorrupt } = await lookStore.list();
+    setState({ userLooks: orderBy(looks, ["createdAt"], ["desc"]), areLooksUnreadable: isCorrupt });
+  }
+
+  function recordReadFailure(
+    error: unknown,
+    flag: "areLooksUnreadable" | "isAppStateUnreadable",
+  ): void {
+    logFailure(error);
+    setState({ [flag]: true });
   }
 
   return {
@@ -49,15 +53,20 @@ export function createStorageSlice(context: SliceContext): StorageSlice {
     areLooksUnreadable: false,
     isAppStateUnreadable: false,
 
-    loadStorage: async () => {
-      await runExclusively(() => Promise.all([loadUserLooks(), loadAppState()]));
-    },
+    loadStorage: () =>
+      runExclusively(async () => {
+        await reloadUserLooks().catch((error) => recordReadFailure(error, "areLooksUnreadable"));
+        await reloadAppState().catch((error) => recordReadFailure(error, "isAppStateUnreadable"));
+      }),
 
-    reloadUserLooks: async () => {
-      const { looks, isCorrupt } = await lookStore.list();
-      const userLooks = orderBy(looks, ["createdAt"], ["desc"]);
-      setState({ userLooks, areLooksUnreadable: isCorrupt });
-    },
+    reloadUserLooks,
+
+    recoverAppliedEdits: () =>
+      runExclusively(async () => {
+        if (getState().isAppStateUnreadable) await reloadAppState();
+        const { areLooksUnreadable, appState } = getState();
+        if (areLooksUnreadable && appState.appliedDraft !== null) await reloadUserLooks();
+      }),
 
     writeAppState: async (patch) => {
       await lookStore.setState(patch);

@@ -3,6 +3,7 @@ import { createStore, type Mutate, type StoreApi } from "zustand";
 import { subscribeWithSelector } from "zustand/middleware";
 
 import { createActiveLookSlice, type ActiveLookSlice } from "./activeLookSlice";
+import { createCalibrationSlice, type CalibrationSlice } from "./calibrationSlice";
 import { createDisplaySlice, type DisplaySlice } from "./displaySlice";
 import { createDraftSlice, type DraftSlice } from "./draftSlice";
 import { createNoticeSlice, type NoticeSlice } from "./noticeSlice";
@@ -12,6 +13,7 @@ import { createStorageSlice, type StorageSlice } from "./storageSlice";
 import { createUserLooksSlice, type UserLooksSlice } from "./userLooksSlice";
 
 export type RootState = ActiveLookSlice &
+  CalibrationSlice &
   DisplaySlice &
   DraftSlice &
   NoticeSlice &
@@ -34,6 +36,7 @@ export function createRootStore(services: Services): RootStore {
       const context: SliceContext = { ...services, getState, setState, runExclusively: pLimit(1) };
       return {
         ...createActiveLookSlice(context),
+        ...createCalibrationSlice(context),
         ...createDisplaySlice(context),
         ...createDraftSlice(context),
         ...createNoticeSlice(context),

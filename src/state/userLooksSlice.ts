@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 
 import { DEFAULT_LOOK } from "../look/builtInLooks";
 import { MAX_USER_LOOK_COUNT } from "../look/limits";
-import type { Calibration, Look, LookSettings } from "../look/look";
+import type { Look, LookSettings } from "../look/look";
 import { createUniqueName, normalizeName } from "../look/names";
 import { pickSettings } from "../look/settings";
 import { logFailure, LookLimitError } from "./errors";
@@ -16,7 +16,6 @@ export type UserLooksSlice = {
   renameLook: (id: string, name: string) => Promise<Look>;
   duplicateLook: (id: string) => Promise<Look>;
   deleteLook: (id: string) => Promise<void>;
-  calibrateUserLooks: (calibration: Calibration) => Promise<void>;
 };
 
 export function createUserLooksSlice(context: SliceContext): UserLooksSlice {
@@ -99,14 +98,6 @@ export function createUserLooksSlice(context: SliceContext): UserLooksSlice {
         await writeAppState({ activeLookId: DEFAULT_LOOK.id, appliedDraft: null }).catch(
           logFailure,
         );
-      }),
-
-    calibrateUserLooks: (calibration) =>
-      runOnStoredLooks(async () => {
-        const patch = { ...calibration, updatedAt: Date.now() };
-        const userLooks = getState().userLooks.map((look) => ({ ...look, ...patch }));
-        await lookStore.save(...userLooks);
-        setState({ userLooks });
       }),
   };
 }

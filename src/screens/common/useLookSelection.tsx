@@ -32,10 +32,16 @@ export function useLookSelection(): LookSelection {
   const requestActivation = useCallback(
     (id: string) => {
       playHaptic("selection");
-      if (selectHasEditsBesidesEffect(store.getState())) setPendingLookId(id);
-      else activateLook(id);
+      store
+        .getState()
+        .recoverAppliedEdits()
+        .then(() => {
+          if (selectHasEditsBesidesEffect(store.getState())) setPendingLookId(id);
+          else activateLook(id);
+        })
+        .catch((error) => reportFailure(error, "error.apply"));
     },
-    [store, activateLook],
+    [store, activateLook, reportFailure],
   );
 
   const replaceEditsSheet = pendingLookId !== null && (
