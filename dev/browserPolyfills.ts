@@ -1,10 +1,14 @@
+import { noop } from "es-toolkit";
 import { router } from "expo-router";
-import { BackHandler, TextInput } from "react-native";
+import { AccessibilityInfo, BackHandler, TextInput } from "react-native";
 
 import { FONT_SCALE } from "./urlOptions";
 
 // BottomSheetTextInput calls this on blur, and react-native-web does not have it.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+// A sheet moves the screen reader's focus with this, which a page cannot do.
+Object.assign(AccessibilityInfo, { sendAccessibilityEvent: noop });
 
 // The Escape key stands in for Android's Back. The latest handler runs first, as on Android.
 type BackListener = () => boolean | null | undefined;

@@ -86,14 +86,27 @@ test("a tap on the backdrop closes a sheet and returns the screen", async ({ app
   await expect(app.getControl("radio", "Frost")).toBeChecked();
 });
 
-test("Back right after a sheet opens leaves no sheet behind", async ({ app, page }) => {
-  await page.clock.install();
-  await app.launchApp({ path: "/looks" });
-  await pauseClock(page);
+for (const delayMs of [0, 20, 120]) {
+  test(`Back ${delayMs} ms after a sheet opens leaves no sheet behind`, async ({ app, page }) => {
+    await page.clock.install();
+    await app.launchApp({ path: "/looks" });
+    await pauseClock(page);
+    await app.pressButton("More options for Ember");
+    await page.clock.runFor(delayMs);
 
+    await page.keyboard.press("Escape");
+    await page.clock.resume();
+
+    await expect(page.getByText("Duplicate")).toBeHidden();
+  });
+}
+
+test("a swipe down closes a sheet", async ({ app, page }) => {
+  await app.launchApp({ path: "/looks" });
   await app.pressButton("More options for Ember");
-  await page.keyboard.press("Escape");
-  await page.clock.runFor(1000);
+
+  await app.startDrag(app.getControl("heading", "Ember"), { x: 0, y: 130 });
+  await page.mouse.up();
 
   await expect(page.getByText("Duplicate")).toBeHidden();
 });

@@ -45,7 +45,12 @@ export const ActionRow = styled(Row)`
   gap: 10px;
 `;
 
-export const ActionButton = styled(Button)`
+/** The part of an `ActionRow`'s width that its gaps leave to the buttons. */
+const BUTTON_AREA_PERCENT = 96;
+
+/** Takes at least an equal share of a row of `$buttonCount` buttons, if that is given. */
+export const ActionButton = styled(Button)<{ $buttonCount?: number }>`
   flex-grow: 1;
+  min-width: ${({ $buttonCount = Infinity }) => BUTTON_AREA_PERCENT / $buttonCount}%;
   min-height: 52px;
 `;

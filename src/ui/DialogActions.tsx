@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import styled from "styled-components/native";
 
 import { ActionButton, ActionRow, type ButtonVariant } from "./Button";
 
@@ -13,11 +12,6 @@ export type DialogActionsProps = {
   onConfirm: () => void;
 };
 
-/** Equal widths, unless a label needs more than half the row. */
-const HalfWidthButton = styled(ActionButton)`
-  min-width: 48%;
-`;
-
 export function DialogActions({
   cancelLabel,
   confirmLabel,
@@ -29,8 +23,9 @@ export function DialogActions({
   const { t } = useTranslation();
   return (
     <ActionRow>
-      <HalfWidthButton label={cancelLabel ?? t("action.cancel")} onPress={onCancel} />
-      <HalfWidthButton
+      <ActionButton $buttonCount={2} label={cancelLabel ?? t("action.cancel")} onPress={onCancel} />
+      <ActionButton
+        $buttonCount={2}
         label={confirmLabel}
         variant={confirmVariant}
         disabled={!canConfirm}

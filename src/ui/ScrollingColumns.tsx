@@ -11,7 +11,7 @@ type ScrollingColumnsProps = {
 
 const Columns = styled.View`
   flex-direction: ${({ theme }) => (theme.layout.hasTwoColumns ? "row" : "column")};
-  column-gap: 16px;
+  column-gap: ${({ theme }) => theme.columnGap}px;
 `;
 
 const AdaptiveColumn = styled.View`

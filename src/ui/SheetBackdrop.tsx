@@ -1,27 +1,30 @@
-import { useBottomSheet, type BottomSheetBackdropProps } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { Keyboard, Pressable, StyleSheet } from "react-native";
+import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 import { useTheme } from "styled-components/native";
 
-import { useInputGuard } from "./useInputGuard";
+/** `animatedIndex` runs from -1 (closed) to 0 (open). */
+type SheetBackdropProps = { animatedIndex: SharedValue<number>; onClose: () => void };
 
-/** Unlike the library's backdrop, it blocks touches from its first frame and ignores a double tap. */
-export function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps): ReactNode {
+export function SheetBackdrop({ animatedIndex, onClose }: SheetBackdropProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const sheet = useBottomSheet();
-  const pointerEvents = useInputGuard(true);
-  // `animatedIndex` runs from -1 (closed) to 0 (open).
   const fadeStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+
+  function handlePress(): void {
+    // A tap beside a field means "hide the keyboard" and must not drop the typed text.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
   return (
-    <Animated.View style={[style, { backgroundColor: colors.scrim }, fadeStyle]}>
+    <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, fadeStyle]}>
       <Pressable
         role="button"
         aria-label={t("action.close")}
-        style={{ flex: 1, pointerEvents }}
-        onPress={() => sheet.close()}
+        style={{ flex: 1 }}
+        onPress={handlePress}
       />
     </Animated.View>
   );

@@ -1,27 +1,31 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
-import { noop } from "es-toolkit/function/noop";
-import { createContext, useMemo, useState, type PropsWithChildren, type ReactNode } from "react";
+import { useState, type PropsWithChildren, type ReactNode } from "react";
+import { useStore } from "zustand";
 
 import { FlexColumn } from "./layout";
+import { SheetLayer } from "./SheetLayer";
+import { createSheetStore, SheetStoreContext } from "./sheetStore";
 
-type OpenSheet = { openSheetId: string | null; setOpenSheetId: (id: string | null) => void };
-
-export const OpenSheetContext = createContext<OpenSheet>({
-  openSheetId: null,
-  setOpenSheetId: noop,
-});
-
-/** Hosts the sheets above `children`, which screen readers cannot reach while a sheet is open. */
+/**
+ * Renders the sheets above `children`, which neither touches nor screen readers reach meanwhile.
+ * The library's `BottomSheetModal` is not used: if it unmounts while opening, it stays on screen.
+ */
 export function SheetProvider({ children }: PropsWithChildren): ReactNode {
-  const [openSheetId, setOpenSheetId] = useState<string | null>(null);
-  const openSheet = useMemo(() => ({ openSheetId, setOpenSheetId }), [openSheetId]);
+  const [store] = useState(createSheetStore);
+  const { sheetsById, removeSheet } = useStore(store);
+  const sheets = Object.entries(sheetsById);
+  const isCovered = sheets.length > 0;
   return (
-    <OpenSheetContext value={openSheet}>
-      <BottomSheetModalProvider>
-        <FlexColumn aria-hidden={openSheetId !== null} collapsable={false}>
-          {children}
-        </FlexColumn>
-      </BottomSheetModalProvider>
-    </OpenSheetContext>
+    <SheetStoreContext value={store}>
+      <FlexColumn
+        aria-hidden={isCovered}
+        pointerEvents={isCovered ? "none" : "auto"}
+        collapsable={false}
+      >
+        {children}
+      </FlexColumn>
+      {sheets.map(([id, sheet]) => (
+        <SheetLayer key={id} id={id} sheet={sheet} onClosed={removeSheet} />
+      ))}
+    </SheetStoreContext>
   );
 }

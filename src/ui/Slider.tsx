@@ -6,14 +6,12 @@ import styled from "styled-components/native";
 import type { NumericRange } from "../look/limits";
 import { snapToRange } from "../look/ranges";
 import { getAdjustableProps } from "./accessibility";
+import { DRAG_THRESHOLD } from "./gestures";
 import { playHaptic } from "./haptics";
 import { WrappingRow } from "./layout";
 import { SliderTrack, TRACK_HEIGHT } from "./SliderTrack";
 import { Text } from "./Text";
 import { useMeasuredWidth } from "./useMeasuredWidth";
-
-/** Below Android's touch slop of 8 dp, so the direction is decided before the page starts to scroll. */
-const DRAG_THRESHOLD = 6;
 
 export type NumericControlProps = {
   label: string;

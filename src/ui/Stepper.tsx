@@ -66,7 +66,7 @@ export function Stepper(props: NumericControlProps): ReactNode {
       <Text>{props.label}</Text>
       <Row $gap={4} style={{ marginLeft: "auto" }}>
         <StepButton {...props} direction={-1} />
-        <ValueText aria-live="polite">{props.valueText}</ValueText>
+        <ValueText accessibilityLiveRegion="polite">{props.valueText}</ValueText>
         <StepButton {...props} direction={1} />
       </Row>
     </Container>

@@ -39,6 +39,7 @@ const TOKENS = {
     secondary: { size: 14, weight: 400 },
     caption: { size: 12, weight: 500 },
   },
+  columnGap: 16,
   touchTargetSize: 48,
   disabledOpacity: 0.4,
 } as const;
@@ -54,7 +55,7 @@ type Layout = {
   /** Distance from each window edge to the content, which leaves the edge to the light. */
   padding: EdgeInsets;
   contentWidth: number;
-  /** `contentWidth`, or half of it in a window with two columns. */
+  /** Equal to `contentWidth` unless the window has two columns. */
   columnWidth: number;
   maxColumnWidth: number;
   hasTwoColumns: boolean;
@@ -80,7 +81,7 @@ function createLayout({ width, height, insets }: WindowMetrics): Layout {
       right: insets.right + sideMargin,
     },
     contentWidth,
-    columnWidth: hasTwoColumns ? contentWidth / 2 : contentWidth,
+    columnWidth: hasTwoColumns ? (contentWidth - TOKENS.columnGap) / 2 : contentWidth,
     maxColumnWidth: MAX_COLUMN_WIDTH,
     hasTwoColumns,
     isLandscape: hasTwoColumns && width > height,

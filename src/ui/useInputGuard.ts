@@ -4,10 +4,10 @@ import { useEffect, useState } from "react";
 export const INPUT_GUARD_MS = 300;
 
 /**
- * Returns the `pointerEvents` of a screen or sheet. It ignores touches while inactive and for a
- * moment after it becomes active, so the second half of a double tap cannot press one of its controls.
+ * Returns whether a screen or sheet accepts touches: from `INPUT_GUARD_MS` after it became active,
+ * so that the second half of a double tap cannot press one of its controls.
  */
-export function useInputGuard(isActive: boolean): "auto" | "none" {
+export function useInputGuard(isActive: boolean): boolean {
   const [acceptsInput, setAcceptsInput] = useState(false);
   useEffect(() => {
     if (!isActive) return undefined;
@@ -17,5 +17,5 @@ export function useInputGuard(isActive: boolean): "auto" | "none" {
       setAcceptsInput(false);
     };
   }, [isActive]);
-  return isActive && acceptsInput ? "auto" : "none";
+  return isActive && acceptsInput;
 }

@@ -18,7 +18,7 @@ type NameFormProps = {
   onCancel: () => void;
 };
 
-// The text lives below the sheet's portal, which delivers props too late for a controlled input.
+// The text lives inside the sheet, whose props arrive one render too late for a controlled input.
 function NameForm({ initialName, saveErrorMessage, onSave, onCancel }: NameFormProps): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState(initialName);
@@ -48,7 +48,8 @@ function NameForm({ initialName, saveErrorMessage, onSave, onCancel }: NameFormP
           </Column>
         }
         autoFocus
-        selectTextOnFocus
+        // On Android, a layout pass while this is set selects the text again.
+        selectTextOnFocus={text !== "" && text === initialName}
         onChangeText={setText}
         onSubmitEditing={submitName}
       />

@@ -12,7 +12,7 @@ import { NameSheet } from "./NameSheet";
 import { useFeedback } from "./useFeedback";
 
 type ReplaceEditsSheetProps = {
-  /** Called after the applied edits were saved as a new look or given up. */
+  /** Called after the applied edits were saved as a new look or discarded. */
   onReplace: () => void;
   onCancel: () => void;
 };

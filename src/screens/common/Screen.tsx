@@ -7,7 +7,7 @@ import { FlexColumn } from "../../ui/layout";
 import { useInputGuard } from "../../ui/useInputGuard";
 
 export function Screen(props: ViewProps): ReactNode {
-  const pointerEvents = useInputGuard(useIsFocused());
+  const pointerEvents = useInputGuard(useIsFocused()) ? "auto" : "none";
   return <FlexColumn collapsable={false} pointerEvents={pointerEvents} {...props} />;
 }
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
@@ -23,6 +23,7 @@ type ColorListProps = {
 
 export function ColorList({ entries, onReorder, onEdit, onRemove }: ColorListProps): ReactNode {
   const { t } = useTranslation();
+  const [dropCount, setDropCount] = useState(0);
 
   function moveEntry(entry: ColorEntry, direction: Direction): void {
     const targetIndex = entries.indexOf(entry) + direction;
@@ -34,6 +35,8 @@ export function ColorList({ entries, onReorder, onEdit, onRemove }: ColorListPro
 
   return (
     <DraggableFlatList
+      // On Android a row whose index is unchanged keeps its drag offset until the list remounts.
+      key={dropCount}
       data={entries}
       keyExtractor={({ id }) => id}
       scrollEnabled={false}
@@ -42,7 +45,10 @@ export function ColorList({ entries, onReorder, onEdit, onRemove }: ColorListPro
       animationConfig={DROP_SPRING}
       onDragBegin={() => playHaptic("selection")}
       onPlaceholderIndexChange={() => playHaptic("tick")}
-      onDragEnd={({ data }) => onReorder(data)}
+      onDragEnd={({ data }) => {
+        onReorder(data);
+        setDropCount(dropCount + 1);
+      }}
       renderItem={({ item, drag, isActive }) => (
         <ColorRow
           color={item.color}

@@ -1,7 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createLook } from "../../../test/looks";
 import {
+  advanceTime,
   performAccessibilityAction,
   pressButton,
   pressControl,
@@ -95,4 +96,14 @@ test("Cancel in the picker restores the color", async () => {
   await pressButton("Cancel");
 
   expect(getDisplayedColors()).toEqual([GOLD, WHITE]);
+});
+
+test("a double tap on a remove button removes one color", async () => {
+  const { getDisplayedColors } = await renderColors([GOLD, WHITE, VIOLET]);
+
+  fireEvent.press(screen.getByRole("button", { name: "Remove colour 1" }));
+  await advanceTime(120);
+  await pressButton("Remove colour 1");
+
+  expect(getDisplayedColors()).toEqual([WHITE, VIOLET]);
 });

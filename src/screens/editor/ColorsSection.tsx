@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MAX_COLOR_COUNT, MIN_COLOR_COUNT } from "../../look/limits";
@@ -9,6 +9,7 @@ import { Card, Column } from "../../ui/layout";
 import { RowButton } from "../../ui/RowButton";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { InlineError } from "../../ui/StatusText";
+import { INPUT_GUARD_MS } from "../../ui/useInputGuard";
 import { ColorList } from "./ColorList";
 import { ColorPickerSheet } from "./ColorPickerSheet";
 import { getColorRole } from "./ColorRow";
@@ -23,6 +24,7 @@ export function ColorsSection(): ReactNode {
   const setEntries = useRootState((state) => state.setDraftColors);
   const [pickerTarget, setPickerTarget] = useState<PickerTarget | null>(null);
   const [wasRemovalBlocked, setWasRemovalBlocked] = useState(false);
+  const lastRemovalTimeMs = useRef(-Infinity);
 
   function addColor(): void {
     const color = findUnusedQuickColor(entries.map((entry) => entry.color));
@@ -32,6 +34,9 @@ export function ColorsSection(): ReactNode {
   }
 
   function removeColor(removedEntry: ColorEntry): void {
+    // The next row moves under the finger, so a double tap would remove two colors.
+    if (performance.now() - lastRemovalTimeMs.current < INPUT_GUARD_MS) return;
+    lastRemovalTimeMs.current = performance.now();
     setWasRemovalBlocked(entries.length === MIN_COLOR_COUNT);
     setEntries(entries.filter((entry) => entry !== removedEntry));
   }

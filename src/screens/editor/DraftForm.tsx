@@ -20,7 +20,7 @@ import { MotionSection } from "./MotionSection";
 import { useDraftActions } from "./useDraftActions";
 
 const HeaderActions = styled.View`
-  width: 49%;
+  width: ${({ theme }) => theme.layout.columnWidth}px;
 `;
 
 const Footer = styled.View`

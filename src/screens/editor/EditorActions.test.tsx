@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { delay, range } from "es-toolkit";
+import { Keyboard } from "react-native";
 
 import { allowFailureLog } from "../../../test/failureLog";
 import { createLook } from "../../../test/looks";
@@ -160,4 +161,14 @@ test("a save that fails after its sheet has closed is still reported", async () 
   await advanceTime(SLOW_WRITE_MS);
 
   expect(screen.getByText("Couldn't save look")).toBeOnTheScreen();
+});
+
+test("a tap beside the name prompt keeps the typed name while the keyboard is open", async () => {
+  await openNamePrompt();
+  await typeText("Name", "Night");
+  jest.spyOn(Keyboard, "isVisible").mockReturnValueOnce(true);
+
+  await pressButton("Close");
+
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Night");
 });

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import styled from "styled-components/native";
 
 import { useRootState } from "../../state/hooks";
 import { selectDraft } from "../../state/selectors";
@@ -8,11 +7,6 @@ import { ActionButton, ActionRow } from "../../ui/Button";
 import { useFeedback } from "../common/useFeedback";
 import { useSubmit } from "../common/useSubmit";
 import { useDraftActions } from "./useDraftActions";
-
-/** The primary action takes an equal share of the row, although its label is short. */
-const ApplyButton = styled(ActionButton)<{ $columnCount: number }>`
-  min-width: ${({ $columnCount }) => 96 / $columnCount}%;
-`;
 
 export function EditorActions({ onSaveAsNew }: { onSaveAsNew: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -26,10 +20,10 @@ export function EditorActions({ onSaveAsNew }: { onSaveAsNew: () => void }): Rea
         <ActionButton label={t("action.save")} onPress={() => submitAction(saveDraft)} />
       )}
       <ActionButton label={t("action.saveAsNew")} onPress={onSaveAsNew} />
-      <ApplyButton
+      <ActionButton
         label={t("action.apply")}
         variant="primary"
-        $columnCount={canOverwrite ? 3 : 2}
+        $buttonCount={canOverwrite ? 3 : 2}
         onPress={() => submitAction(applyDraft)}
       />
     </ActionRow>

@@ -17,8 +17,13 @@ const Container = styled(Row)`
 /** Narrower windows get two rows, since one row would make the swatches too small to tap. */
 const MIN_SINGLE_ROW_WINDOW_WIDTH = 372;
 
+function getColumnCount(windowWidth: number): number {
+  const rowCount = windowWidth >= MIN_SINGLE_ROW_WINDOW_WIDTH ? 1 : 2;
+  return Math.ceil(QUICK_COLORS.length / rowCount);
+}
+
 const Cell = styled.View`
-  width: ${({ theme }) => (theme.window.width >= MIN_SINGLE_ROW_WINDOW_WIDTH ? 14 : 22)}%;
+  width: ${({ theme }) => Math.floor(100 / getColumnCount(theme.window.width))}%;
   align-items: center;
 `;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SETTING_RANGES } from "../../look/limits";
+import { SETTING_RANGES, type NumericRange } from "../../look/limits";
 import { useRootState } from "../../state/hooks";
 import { selectNaturalDisplaySize } from "../../state/selectors";
 import { Divider } from "../../ui/layout";
@@ -9,13 +9,16 @@ import { Stepper } from "../../ui/Stepper";
 import { SwitchRow } from "../../ui/SwitchRow";
 import { useDraftField } from "./useDraftField";
 
-function RingStepper({
-  setting,
-  max,
-}: {
-  setting: "holeX" | "holeY" | "holeRadius";
-  max: number;
-}): ReactNode {
+const POSITION_STEP = 0.5;
+
+type RingStepperProps = { setting: "holeX" | "holeY" | "holeRadius"; range: NumericRange };
+
+/** Keeps the ring's center on a display side of `sideLength`. */
+function createPositionRange(sideLength: number): NumericRange {
+  return { min: 0, max: Math.floor(sideLength), step: POSITION_STEP };
+}
+
+function RingStepper({ setting, range }: RingStepperProps): ReactNode {
   const { t } = useTranslation();
   const field = useDraftField(setting);
   return (
@@ -25,7 +28,7 @@ function RingStepper({
         {...field}
         label={t(`editor.${setting}`)}
         valueText={t("unit.dp", { value: field.value })}
-        range={{ ...SETTING_RANGES.holeRadius, max }}
+        range={range}
       />
     </>
   );
@@ -41,9 +44,9 @@ export function RingControls(): ReactNode {
       <SwitchRow label={t("editor.holeRingOn")} isOn={isRingOn} onChange={setDraftRingOn} />
       {isRingOn && (
         <>
-          <RingStepper setting="holeX" max={Math.floor(width)} />
-          <RingStepper setting="holeY" max={Math.floor(height)} />
-          <RingStepper setting="holeRadius" max={SETTING_RANGES.holeRadius.max} />
+          <RingStepper setting="holeX" range={createPositionRange(width)} />
+          <RingStepper setting="holeY" range={createPositionRange(height)} />
+          <RingStepper setting="holeRadius" range={SETTING_RANGES.holeRadius} />
         </>
       )}
     </>

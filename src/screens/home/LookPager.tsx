@@ -11,8 +11,8 @@ import { scheduleOnRN } from "react-native-worklets";
 import styled from "styled-components/native";
 
 import type { Direction } from "../../ui/accessibility";
+import { DRAG_THRESHOLD } from "../../ui/gestures";
 
-const DRAG_THRESHOLD = 10;
 const SWIPE_DISTANCE = 56;
 const HOLD_DELAY_MS = 350;
 

@@ -45,7 +45,7 @@ export function OverlayCard(): ReactNode {
         <Text variant="heading">{t("overlay.title")}</Text>
         <Row $gap={6}>
           {status !== "off" && <Circle $size={7} $color={colors[color]} />}
-          <Text variant="secondary" color={color} aria-live="polite">
+          <Text variant="secondary" color={color} accessibilityLiveRegion="polite">
             {t(key)}
           </Text>
         </Row>

@@ -19,7 +19,7 @@ import { LookMenu } from "./LookMenu";
 const Columns = styled.View`
   flex: 1;
   flex-direction: row;
-  gap: 16px;
+  gap: ${({ theme }) => theme.columnGap}px;
 `;
 
 function openNewLook(): void {

@@ -59,7 +59,7 @@ export function PermissionCard({
           </Text>
         </FlexColumn>
       </Description>
-      <StatusRow aria-live="polite">
+      <StatusRow aria-live="polite" collapsable={false}>
         <StatusText
           tone={isGranted ? "success" : "warning"}
           message={t(isGranted ? "permissions.granted" : "permissions.notGranted")}

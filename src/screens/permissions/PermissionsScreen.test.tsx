@@ -42,3 +42,12 @@ test("a missing settings page tells the user where to look", async () => {
 
   expect(screen.getByRole("alert")).toHaveTextContent(/Look for Rimlight under Apps/);
 });
+
+test.each([/80% strength/, /under the status bar/, /lock screen/, /ignore taps/])(
+  "states the Android limit %s",
+  async (text) => {
+    await renderApp({ path: "/permissions" });
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  },
+);
