@@ -1,4 +1,5 @@
 import "./browserPolyfills";
+import "./simulatedKeyboard";
 import { registerRootComponent } from "expo";
 
 import { createApp } from "../src/createApp";

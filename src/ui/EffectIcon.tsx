@@ -56,6 +56,8 @@ export function EffectIcon({
   return (
     <Svg width={24} height={24} viewBox="0 0 24 24" color={colors[color]}>
       <G
+        // On Android a reused shape keeps the props of the previous artwork.
+        key={effect}
         fill="none"
         stroke="currentColor"
         strokeWidth={1.7}

@@ -8,8 +8,13 @@ import { SheetBackdrop } from "./SheetBackdrop";
 import { SheetDialog } from "./SheetDialog";
 import { SHEET_SLIDE_DURATION_MS, type SheetEntry } from "./sheetStore";
 import { useInputGuard } from "./useInputGuard";
+import { useKeyboardHeight } from "./useKeyboardHeight";
 
 const MAX_SHEET_WIDTH = 640;
+
+/** After a resize, the library does not move a sheet whose new top would be at 0. */
+const MIN_TOP_GAP = 4;
+
 const SLIDE_ANIMATION = { duration: SHEET_SLIDE_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
 type SheetLayerProps = { id: string; sheet: SheetEntry; onClosed: (id: string) => void };
@@ -48,7 +53,8 @@ function SheetHandle(): ReactNode {
 /** One sheet and its backdrop. `onClosed` follows on a timer, whatever the animation's state. */
 export function SheetLayer({ id, sheet, onClosed }: SheetLayerProps): ReactNode {
   const { isOpen, title, hasDraggableContent, onClose, children } = sheet;
-  const { width, insets } = useTheme().window;
+  const { width, height, insets } = useTheme().window;
+  const keyboardHeight = useKeyboardHeight();
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
   const acceptsInput = useInputGuard(isOpen);
@@ -75,9 +81,11 @@ export function SheetLayer({ id, sheet, onClosed }: SheetLayerProps): ReactNode 
         style={{ marginHorizontal }}
         enablePanDownToClose
         enableContentPanningGesture={!hasDraggableContent}
-        // An edge-to-edge window does not resize, so the sheet itself moves above the keyboard.
-        keyboardBehavior="interactive"
-        keyboardBlurBehavior="restore"
+        // An edge-to-edge window does not resize for the keyboard, so the container does. This
+        // mode turns off the library's own offset, which is wrong after a rotation.
+        android_keyboardInputMode="adjustResize"
+        bottomInset={keyboardHeight}
+        maxDynamicContentSize={height - insets.top - keyboardHeight - MIN_TOP_GAP}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         // A closing sheet's `onClose` would close whichever sheet has replaced it.

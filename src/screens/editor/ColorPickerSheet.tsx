@@ -7,7 +7,7 @@ import { isHexColor, normalizeHexColor } from "../../look/colors";
 import { DialogActions } from "../../ui/DialogActions";
 import { Sheet } from "../../ui/Sheet";
 import { TextField } from "../../ui/TextField";
-import { useIsKeyboardVisible } from "../../ui/useIsKeyboardVisible";
+import { useKeyboardHeight } from "../../ui/useKeyboardHeight";
 import { ColorDisc } from "./ColorDisc";
 import { ColorSpectrum } from "./ColorSpectrum";
 import { QuickSwatches } from "./QuickSwatches";
@@ -37,7 +37,7 @@ function ColorForm({ color, onChange, onDone, onCancel }: ColorFormProps): React
   const spectrumRef = useRef<ColorPickerRef>(null);
   const [initialColor] = useState(color);
   const [hexText, setHexText] = useState(color);
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardHeight() > 0;
   const isValid = isHexColor(hexText);
 
   function changeHexText(text: string): void {

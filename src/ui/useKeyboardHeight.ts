@@ -10,6 +10,7 @@ function subscribeToKeyboard(onChange: () => void): () => void {
   };
 }
 
-export function useIsKeyboardVisible(): boolean {
-  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+/** Returns the keyboard's height above the navigation bar, or 0 while it is hidden. */
+export function useKeyboardHeight(): number {
+  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.metrics()?.height ?? 0);
 }
