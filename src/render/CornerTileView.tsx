@@ -6,14 +6,14 @@ import type { CornerTile } from "./scene";
 import { ArcShape } from "./ArcShape";
 import { ClipView } from "./ClipView";
 import { RasterSvg } from "./RasterSvg";
+import { StaticArcShape } from "./StaticArcShape";
 import { useTileHeadDistance } from "./useTileHeadDistance";
 
 const AnimatedLinearGradient = Animated.createAnimatedComponent(LinearGradient);
 
 type Props = { tile: CornerTile; headDistance: DerivedValue<number> };
 
-/** The only kind of tile that is rasterized again as the head moves. */
-export function CornerTileView({ tile, headDistance }: Props): ReactElement {
+function AnimatedArcShape({ tile, headDistance }: Props): ReactElement {
   const { leadLength, trailLength } = tile.gradient;
   const distance = useTileHeadDistance(headDistance, tile.unlitInterval);
   // `Stop` has no native view, so the gradient's end points move instead of its stops.
@@ -27,10 +27,19 @@ export function CornerTileView({ tile, headDistance }: Props): ReactElement {
       {stops}
     </AnimatedLinearGradient>
   );
+  return <ArcShape tile={tile} renderGradient={renderGradient} />;
+}
+
+/** The only kind of tile that is rasterized again as the head moves. */
+export function CornerTileView({ tile, headDistance }: Props): ReactElement {
   return (
     <ClipView box={tile.box}>
       <RasterSvg raster={tile.raster} origin={tile.box}>
-        <ArcShape tile={tile} renderGradient={renderGradient} />
+        {tile.staticHeadDistance === null ? (
+          <AnimatedArcShape tile={tile} headDistance={headDistance} />
+        ) : (
+          <StaticArcShape tile={tile} headDistance={tile.staticHeadDistance} />
+        )}
       </RasterSvg>
     </ClipView>
   );

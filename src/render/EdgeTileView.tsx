@@ -16,7 +16,7 @@ function getAxisProps(start: Point, end: Point): LinearGradientProps {
   return { gradientUnits: "userSpaceOnUse", x1: start.x, y1: start.y, x2: end.x, y2: end.y };
 }
 
-/** A window on a long static strip, which only a transform moves. */
+/** A clipping view over a long static strip, which only a transform moves. */
 export function EdgeTileView({ tile, headDistance }: Props): ReactElement {
   const id = useId();
   const { direction, falloff, fillBox } = tile;

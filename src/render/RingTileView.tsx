@@ -1,18 +1,17 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, type DerivedValue } from "react-native-reanimated";
-import { LinearGradient } from "react-native-svg";
 
 import type { RingTile } from "./scene";
-import { ArcShape } from "./ArcShape";
 import { ClipView } from "./ClipView";
 import { RasterSvg } from "./RasterSvg";
+import { StaticArcShape } from "./StaticArcShape";
 
 type Props = { tile: RingTile; position: DerivedValue<number> };
 
-/** A window on a static disc, which only a transform rotates. */
+/** A clipping view over a static disc, which only a transform rotates. */
 export function RingTileView({ tile, position }: Props): ReactElement {
-  const { box, raster, gradient, sign } = tile;
+  const { box, raster, sign } = tile;
   // A view rotates about its own center, so it is first moved to be concentric with the disc.
   const origin = {
     x: raster.bounds.x + (raster.bounds.width - box.width) / 2,
@@ -24,22 +23,12 @@ export function RingTileView({ tile, position }: Props): ReactElement {
     transform: [{ rotate: `${sign * position.get() * 360}deg` }],
   }));
 
-  const renderGradient = (id: string, stops: ReactElement[]): ReactElement => (
-    <LinearGradient
-      id={id}
-      gradientUnits="userSpaceOnUse"
-      x1={gradient.leadLength}
-      x2={-gradient.trailLength}
-    >
-      {stops}
-    </LinearGradient>
-  );
   return (
     <ClipView box={box}>
       <View style={[StyleSheet.absoluteFill, { transform: [{ translateX }, { translateY }] }]}>
         <Animated.View style={[StyleSheet.absoluteFill, discStyle]}>
           <RasterSvg raster={raster} origin={origin}>
-            <ArcShape tile={tile} renderGradient={renderGradient} />
+            <StaticArcShape tile={tile} headDistance={0} />
           </RasterSvg>
         </Animated.View>
       </View>

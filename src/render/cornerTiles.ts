@@ -6,7 +6,7 @@ import { createFractions, interpolateLinearly } from "../timeline/numbers";
 import { getCornerLayouts, mirrorRange, type CornerLayout } from "./cornerLayout";
 import { createBox, createUniformRaster, padBox, translatePoint } from "./raster";
 import type { ArcTile, Circle, CornerTile, RadialFalloff, Wedge } from "./scene";
-import { createSlidingGradient, getUnlitInterval } from "./slidingGradient";
+import { createSlidingGradient, getStaticHeadDistance, getUnlitInterval } from "./slidingGradient";
 import {
   getProfileRadius,
   getTexelLength,
@@ -140,6 +140,7 @@ export function createCornerTiles(stroke: StrokeContext, perimeter: Perimeter): 
     return {
       ...createShape(stroke, layout, sweep),
       gradient: createSlidingGradient(stroke, perimeter.length, sweep.pathRange),
+      staticHeadDistance: getStaticHeadDistance(stroke, perimeter.length),
       unlitInterval: getUnlitInterval(stroke, perimeter.length, sweep.pathRange),
     };
   });

@@ -40,7 +40,11 @@ export type ArcMask = { wedges: Wedge[]; falloffs: RadialFalloff[] };
 /** A gradient bent around a center. With a `mask`, `wedges` are opaque and carry only the color. */
 export type ArcTile = Tile & { wedges: Wedge[]; mask: ArcMask | null };
 
-export type CornerTile = ArcTile & { unlitInterval: UnlitInterval };
+/** `staticHeadDistance` is null if the layer's position changes. */
+export type CornerTile = ArcTile & {
+  unlitInterval: UnlitInterval;
+  staticHeadDistance: number | null;
+};
 
 /** `raster` is placed for a head at distance 0, and `direction` is the unit vector it moves along. */
 export type EdgeTile = Tile & {

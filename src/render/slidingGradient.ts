@@ -54,6 +54,13 @@ export function createSlidingGradient(
   });
 }
 
+/** Returns the head distance that all of the stroke's keyframes share, or null if they differ. */
+export function getStaticHeadDistance(stroke: StrokeContext, pathLength: number): number | null {
+  const [{ position }, ...laterKeyframes] = stroke.motion.keyframes;
+  const isStatic = laterKeyframes.every((keyframe) => keyframe.position === position);
+  return isStatic ? position * pathLength : null;
+}
+
 export function getUnlitInterval(
   stroke: StrokeContext,
   pathLength: number,

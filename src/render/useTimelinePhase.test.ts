@@ -35,7 +35,7 @@ async function renderPhase(initialProps: ReturnType<typeof createProps>, refresh
   const getPhase = () => result.current.get();
 
   /** Returns the times at which the phase changes and the frame callbacks in `durationMs`. */
-  async function record(durationMs: number) {
+  async function recordFrames(durationMs: number) {
     const frameTimesMs = [];
     callbackCount = 0;
     for (let timeMs = 0; timeMs < durationMs; timeMs++) {
@@ -47,7 +47,7 @@ async function renderPhase(initialProps: ReturnType<typeof createProps>, refresh
   }
 
   await jest.advanceTimersByTimeAsync(100);
-  return { getPhase, record, rerender, unmount };
+  return { getPhase, recordFrames, rerender, unmount };
 }
 
 describe.each([
@@ -60,9 +60,9 @@ describe.each([
   { effect: "pulse", refreshRate: 120, expectedFrameRate: 30 },
 ] as const)("$effect at $refreshRate Hz", ({ effect, refreshRate, expectedFrameRate }) => {
   test(`draws ${expectedFrameRate} evenly spaced frames a second`, async () => {
-    const { record } = await renderPhase(createProps({ effect }), refreshRate);
+    const { recordFrames } = await renderPhase(createProps({ effect }), refreshRate);
 
-    const { frameTimesMs } = await record(1000);
+    const { frameTimesMs } = await recordFrames(1000);
 
     const intervalsMs = frameTimesMs.slice(1).map((timeMs, index) => timeMs - frameTimesMs[index]);
     expect(frameTimesMs).toHaveLength(expectedFrameRate);
@@ -85,15 +85,15 @@ test.each([
   { state: "Bolt's rest", props: createProps({ effect: "bolt" }) },
   { state: "a paused preview", props: createProps({ effect: "comet" }, true) },
 ])("$state runs no frame callback", async ({ props }) => {
-  const { record } = await renderPhase(props);
+  const { recordFrames } = await renderPhase(props);
 
-  expect(await record(500)).toEqual({ frameTimesMs: [], callbackCount: 0 });
+  expect(await recordFrames(500)).toEqual({ frameTimesMs: [], callbackCount: 0 });
 });
 
 test("Bolt draws only the 30% of each period in which it strikes", async () => {
-  const { record } = await renderPhase(createProps({ effect: "bolt", speed: 6 }));
+  const { recordFrames } = await renderPhase(createProps({ effect: "bolt", speed: 6 }));
 
-  const { frameTimesMs } = await record(4000);
+  const { frameTimesMs } = await recordFrames(4000);
 
   // Each of the two strikes has 36 frames, and up to two more at its boundaries.
   expect(frameTimesMs.length).toBeGreaterThanOrEqual(72);
@@ -101,11 +101,11 @@ test("Bolt draws only the 30% of each period in which it strikes", async () => {
 });
 
 test("a change of effect ends Bolt's rest at once", async () => {
-  const { record, rerender } = await renderPhase(createProps({ effect: "bolt" }));
+  const { recordFrames, rerender } = await renderPhase(createProps({ effect: "bolt" }));
 
   rerender(createProps({ effect: "comet" }));
 
-  expect((await record(100)).frameTimesMs.length).toBeGreaterThan(3);
+  expect((await recordFrames(100)).frameTimesMs.length).toBeGreaterThan(3);
 });
 
 test("a change of speed continues from the current phase", async () => {
@@ -154,10 +154,10 @@ test("the time of a pause does not advance the phase", async () => {
 });
 
 test.each(["comet", "bolt"] as const)("unmounting %s stops its frame callbacks", async (effect) => {
-  const { record, unmount } = await renderPhase(createProps({ effect, speed: 10 }));
+  const { recordFrames, unmount } = await renderPhase(createProps({ effect, speed: 10 }));
 
   unmount();
   await jest.advanceTimersByTimeAsync(50);
 
-  expect((await record(1200)).callbackCount).toBe(0);
+  expect((await recordFrames(1200)).callbackCount).toBe(0);
 });
