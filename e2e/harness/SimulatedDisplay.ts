@@ -14,7 +14,7 @@ const COMMIT_COUNTER_SCRIPT = `
   };`;
 
 /** Covers the frames in which Reanimated starts the mappers of a new scene. */
-const SETTLE_DURATION_MS = 100;
+const STARTUP_DURATION_MS = 100;
 
 /** Plays the harness on a paused clock, one vsync at a time, so that records do not depend on load. */
 export class SimulatedDisplay {
@@ -31,7 +31,7 @@ export class SimulatedDisplay {
     await page.clock.install({ time: 0 });
     await openHarness(page);
     await page.clock.pauseAt("1970-01-02");
-    await page.evaluate(() => window.frameRecorder.install());
+    await page.evaluate(() => window.frameRecorder.installFrameQueue());
     return new SimulatedDisplay(page, refreshRate);
   }
 
@@ -44,11 +44,11 @@ export class SimulatedDisplay {
   async start(request: PreviewRequest): Promise<void> {
     await this.render(request);
     while ((await this.page.locator("svg").count()) === 0) await this.runVsync();
-    await this.record(SETTLE_DURATION_MS);
+    await this.recordVsyncs(STARTUP_DURATION_MS);
   }
 
   /** Advances the clock by `durationMs` and returns one record per vsync. */
-  async record(durationMs: number): Promise<VsyncRecord[]> {
+  async recordVsyncs(durationMs: number): Promise<VsyncRecord[]> {
     const vsyncCount = Math.round((durationMs * this.refreshRate) / 1000);
     const records: VsyncRecord[] = [];
     while (records.length < vsyncCount) records.push(await this.runVsync());

@@ -17,7 +17,7 @@ export type VsyncRecord = {
 
 export type FrameRecorder = {
   /** Replaces requestAnimationFrame with a queue that only `runVsync` flushes. */
-  install: () => void;
+  installFrameQueue: () => void;
   runVsync: (timestampMs: number) => Promise<VsyncRecord>;
   snapshotAllSvgs: () => SvgSnapshot[];
 };
@@ -69,7 +69,7 @@ export function createFrameRecorder(): FrameRecorder {
   const mutatedNodes = new Set<Node>();
   let lastRequestId = 0;
 
-  function install(): void {
+  function installFrameQueue(): void {
     window.requestAnimationFrame = (callback) => {
       pendingCallbacks.set(++lastRequestId, callback);
       return lastRequestId;
@@ -109,5 +109,5 @@ export function createFrameRecorder(): FrameRecorder {
 
   const snapshotAllSvgs = (): SvgSnapshot[] =>
     Array.from(document.querySelectorAll("svg"), snapshotSvg);
-  return { install, runVsync, snapshotAllSvgs };
+  return { installFrameQueue, runVsync, snapshotAllSvgs };
 }

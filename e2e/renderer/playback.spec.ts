@@ -24,7 +24,7 @@ test("a frame changes no Svg larger than a corner", async ({ page }) => {
   const display = await SimulatedDisplay.open(page, 60);
   await display.start(createRequest({ effect: "flow", holeRingOn: true }));
 
-  const svgs = (await display.record(100)).flatMap(({ changedSvgs }) => changedSvgs);
+  const svgs = (await display.recordVsyncs(100)).flatMap(({ changedSvgs }) => changedSvgs);
 
   expect(Math.max(...svgs.flatMap(({ widthPx, heightPx }) => [widthPx, heightPx]))).toBe(
     40 * PHONE_DENSITY,
@@ -35,7 +35,7 @@ test("a short tail changes at most one corner in a frame", async ({ page }) => {
   const display = await SimulatedDisplay.open(page, 60);
   await display.start(createRequest({ tailLength: 5, haloOn: false }));
 
-  const records = await display.record(600);
+  const records = await display.recordVsyncs(600);
 
   expect(Math.max(...records.map(({ changedSvgs }) => changedSvgs.length))).toBe(1);
 });
@@ -44,7 +44,7 @@ test("Pulse animates without changing an Svg", async ({ page }) => {
   const display = await SimulatedDisplay.open(page, 60);
   await display.start(createRequest({ effect: "pulse" }));
 
-  const frames = (await display.record(200)).filter(({ hasChanged }) => hasChanged);
+  const frames = (await display.recordVsyncs(200)).filter(({ hasChanged }) => hasChanged);
 
   expect(frames).toHaveLength(6);
   expect(sumBy(frames, ({ changedSvgs }) => changedSvgs.length)).toBe(0);
@@ -57,7 +57,7 @@ test("an edit shows its color at the head's position before the next frame", asy
     {
       headCenters: [head],
     },
-  ] = (await display.record(200)).slice(-1);
+  ] = (await display.recordVsyncs(200)).slice(-1);
 
   await display.render(createRequest({ colors: ["#0000FF"], tailLength: 100, haloOn: false }));
 
@@ -75,7 +75,7 @@ test("React commits once for an edit and never for a frame", async ({ page }) =>
   await display.start(createRequest({ thickness: 3 }));
 
   await display.render(createRequest({ thickness: 4 }));
-  const records = await display.record(100);
+  const records = await display.recordVsyncs(100);
 
   expect(records.map(({ reactCommitCount }) => reactCommitCount)).toEqual([1, 0, 0, 0, 0, 0]);
 });

@@ -36,17 +36,17 @@ test("the ring lights nothing inside the hole or beyond its halo", async ({ page
   expect(probes.filter(({ pixel }) => getColor(image, pixel)[1] > 1)).toHaveLength(0);
 });
 
-for (const { effect, phase, expectedHours } of [
-  { effect: "comet", phase: 0.25, expectedHours: [3] },
-  { effect: "twin", phase: 1 / 3, expectedHours: [2, 10] },
+for (const { effect, phase, expectedSectorIndices } of [
+  { effect: "comet", phase: 0.25, expectedSectorIndices: [3] },
+  { effect: "twin", phase: 1 / 3, expectedSectorIndices: [2, 10] },
 ] as const) {
   test(`the ring of ${effect} is brightest at its heads`, async ({ page }) => {
     const image = await captureRing(page, effect, phase);
 
-    const brightHours = range(12).filter((hour) => {
-      const { x, y } = getCirclePoint(CENTER, 14, (hour / 12) * 2 * Math.PI);
+    const brightSectorIndices = range(12).filter((sectorIndex) => {
+      const { x, y } = getCirclePoint(CENTER, 14, (sectorIndex / 12) * 2 * Math.PI);
       return getColor(image, { x: x * PHONE_DENSITY, y: y * PHONE_DENSITY })[1] > 250;
     });
-    expect(brightHours).toEqual(expectedHours);
+    expect(brightSectorIndices).toEqual(expectedSectorIndices);
   });
 }

@@ -4,7 +4,7 @@ import { AppDriver } from "../app/AppDriver";
 import { DETAIL_STATES, MAIN_STATES } from "./states";
 
 const OUTPUT_DIRECTORY = "build/screenshots";
-const TRANSITION_TIMEOUT_MS = 900;
+const TRANSITION_DELAY_MS = 900;
 const MIN_TARGET_SIZE = 48;
 
 const PHONE = {
@@ -57,7 +57,7 @@ for (const [deviceName, { viewport, locale, fontScale, states }] of Object.entri
           appState: { firstRunDone: true, ...appState },
         });
         for (const runStep of steps) await runStep(app);
-        await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+        await page.waitForTimeout(TRANSITION_DELAY_MS);
 
         await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${deviceName}/${name}.png` });
 

@@ -18,7 +18,7 @@ const lagoon = createLook({
   colors: ["#39FF88", "#22D3EE"],
   createdAt: 900,
 });
-const longNamed = createLook({
+const longNameLook = createLook({
   name: "Midsummer night over the fjord",
   effect: "flow",
   createdAt: 800,
@@ -83,13 +83,13 @@ export const MAIN_STATES: ScreenState[] = [
     ...EMBER_EDITED,
     steps: [enableLight, pressButton("Return to Rimlight")],
   },
-  { name: "home-long-name", looks: [longNamed], appState: { activeLookId: longNamed.id } },
+  { name: "home-long-name", looks: [longNameLook], appState: { activeLookId: longNameLook.id } },
   {
     name: "home-held",
     ...activateBuiltIn("Nebula"),
     steps: [(app) => app.startDrag(app.page.getByRole("slider"), { x: 0, y: 0 })],
   },
-  { name: "looks", path: "/looks", ...NIGHT_ACTIVE, looks: [night, lagoon, longNamed] },
+  { name: "looks", path: "/looks", ...NIGHT_ACTIVE, looks: [night, lagoon, longNameLook] },
   { name: "looks-user-menu", path: "/looks", ...NIGHT_ACTIVE, steps: [pressButton(/Night/)] },
   { name: "editor", path: "/editor", ...NIGHT_ACTIVE },
   {

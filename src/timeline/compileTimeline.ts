@@ -13,7 +13,7 @@ function getRing({ holeRingOn, holeX, holeY, holeRadius }: LookSettings): Ring |
   return holeRingOn && holeRadius > 0 ? { x: holeX, y: holeY, radius: holeRadius } : null;
 }
 
-function getHaloLength(settings: LookSettings, path: Layer["path"]): number {
+function getHaloPathLength(settings: LookSettings, path: Layer["path"]): number {
   if (path === "perimeter") return NOMINAL_PERIMETER_LENGTH;
   return 2 * Math.PI * (settings.holeRadius + (settings.thickness + settings.haloSize) / 2);
 }
@@ -25,7 +25,7 @@ function createLayer(settings: LookSettings, effectLayer: EffectLayer, path: Lay
   const line: Stroke = { stops, profile: createLineProfile(thickness) };
   if (!haloOn) return { path, ...motion, strokes: [line], head: { color, profile: line.profile } };
 
-  const sigma = haloSize / getHaloLength(settings, path) / motion.repeatLength;
+  const sigma = haloSize / getHaloPathLength(settings, path) / motion.repeatLength;
   const halo: Stroke = {
     stops: blurStops(stops, sigma),
     profile: createHaloProfile(thickness, haloSize),
