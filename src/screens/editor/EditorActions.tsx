@@ -23,7 +23,7 @@ export function EditorActions({ onSaveAsNew }: { onSaveAsNew: () => void }): Rea
       <ActionButton
         label={t("action.apply")}
         variant="primary"
-        $buttonCount={canOverwrite ? 3 : 2}
+        $buttonCount={canOverwrite ? undefined : 2}
         onPress={() => submitAction(applyDraft)}
       />
     </ActionRow>
