@@ -15,7 +15,7 @@ export function getColor(image: PNG, { x, y }: Point) {
 }
 
 /** Returns the second difference in levels of 255: 0 on a ramp, and a step's height at a step. */
-export function getSecondDifference(image: PNG, { pixel, stride }: Probe) {
+function getSecondDifference(image: PNG, { pixel, stride }: Probe) {
   const index = 4 * (pixel.y * image.width + pixel.x);
   const offset = 4 * (stride.y * image.width + stride.x);
   const getDifference = (center: number) =>

@@ -2,7 +2,7 @@ import type { Point, Size } from "../geometry/types";
 import type { Box, Raster } from "./scene";
 
 /** Android uploads each `Svg` as one texture, and some GPUs accept no side above 4,096 pixels. */
-export const MAX_RASTER_SIDE_PX = 4000;
+const MAX_RASTER_SIDE_PX = 4000;
 
 /** Keeps floating-point error from rounding a whole number up to the next one. */
 const ROUNDING_TOLERANCE = 1e-6;
