@@ -1,8 +1,10 @@
-import type { Locator, Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 import type { FakeDeviceState } from "../../dev/FakeOverlay";
 import type { Look } from "../../src/look/look";
 import type { AppState } from "../../src/storage/appState";
+
+const STABILITY_DELAY_MS = 250;
 
 export type LaunchOptions = {
   path?: string;
@@ -50,7 +52,14 @@ export class AppDriver {
     xFraction: number = 0.5,
     yFraction: number = 0.5,
   ): Promise<{ x: number; y: number }> {
-    await locator.hover();
+    // `hover` can succeed before a sheet starts to slide, so the position must also stay constant.
+    await expect(async () => {
+      await locator.hover();
+      const initialBox = await locator.boundingBox();
+      await this.page.waitForTimeout(STABILITY_DELAY_MS);
+      expect(await locator.boundingBox()).toEqual(initialBox);
+      expect(await locator.evaluate((element) => element.matches(":hover"))).toBe(true);
+    }).toPass();
     const box = await locator.boundingBox();
     if (box === null) throw new Error(`${locator.toString()} is not visible`);
     return { x: box.x + box.width * xFraction, y: box.y + box.height * yFraction };
@@ -59,6 +68,7 @@ export class AppDriver {
   /** Presses the center of `locator` and moves by `offset` without releasing. */
   async startDrag(locator: Locator, offset: { x: number; y: number }): Promise<void> {
     const { x, y } = await this.getPoint(locator);
+    await this.page.mouse.move(x, y);
     await this.page.mouse.down();
     await this.page.mouse.move(x + offset.x, y + offset.y, { steps: 12 });
   }

@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
 import { findBrightestSample, findHead, measureHeadAdvance, sampleEdge } from "./edgePixels";
-import { pauseClock } from "./pauseClock";
+import { FRAME_FLUSH_MS, pauseClock } from "./pauseClock";
 import { test } from "./fixtures";
 
 // Time is simulated, so no result depends on the machine's speed.
@@ -48,7 +48,6 @@ test("Twin's two heads leave the top center and meet at the bottom center", asyn
   await app.getControl("radio", "Twin").click();
   await expect(app.getControl("radio", "Twin")).toBeChecked();
   await pauseClock(page);
-  await page.clock.runFor(100);
   let position = (await findTwinHeads(page)).right - 0.5;
 
   for (const expectedPosition of [0.03, 0.25, 0.47]) {
@@ -86,7 +85,6 @@ for (const { speed, sliderFraction, lapMs } of [
 
     await app.dragSlider("Speed", sliderFraction);
     await pauseClock(page);
-    await page.clock.runFor(100);
 
     expectPosition(await measureHeadAdvance(page, () => page.clock.runFor(lapMs / 2)), 0.5);
   });
@@ -133,7 +131,7 @@ test("the preview stops while the app is in the background", async ({ app, page 
     Object.defineProperty(document, "visibilityState", { value: "hidden" });
     document.dispatchEvent(new Event("visibilitychange"));
   });
-  await page.clock.runFor(100);
+  await page.clock.runFor(FRAME_FLUSH_MS);
 
   expect(await measureHeadAdvance(page, () => page.clock.runFor(1000))).toBe(0);
 });
