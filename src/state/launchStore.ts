@@ -10,12 +10,12 @@ function refreshPlatformState(store: RootStore): Promise<unknown> {
 }
 
 function subscribeToPlatformEvents(store: RootStore, { overlay, lifecycle }: Services): void {
-  const { setDisplayInfo, refreshOverlay, setNotice } = store.getState();
+  const { setDisplayInfo, refreshPermissions, setNotice } = store.getState();
   overlay.addListener("displayChanged", setDisplayInfo);
   overlay.addListener("statusChanged", (statusReport) => {
     store.setState({ statusReport });
     // In split screen a permission can change while the app stays in the foreground.
-    refreshOverlay().catch(logFailure);
+    if (store.getState().isForeground) refreshPermissions().catch(logFailure);
   });
   lifecycle.addForegroundListener((isForeground) => {
     if (isForeground) refreshPlatformState(store).catch(logFailure);

@@ -8,6 +8,7 @@ export type Permission = keyof PermissionStates;
 export type OverlaySlice = {
   statusReport: StatusReport;
   permissions: PermissionStates;
+  refreshPermissions: () => Promise<void>;
   refreshOverlay: () => Promise<void>;
   /** Opens the system settings if the permission to draw over apps is missing. */
   enableOverlay: () => Promise<void>;
@@ -28,9 +29,11 @@ export function createOverlaySlice({ overlay, getState, setState }: SliceContext
     statusReport: { status: "off", overlayEnabled: false, hasStartFailed: false },
     permissions: { drawOverApps: false, notifications: false, runAtStartup: false },
 
+    refreshPermissions: async () => setState({ permissions: await overlay.getPermissions() }),
+
     refreshOverlay: async () => {
-      // Each result is applied on arrival, so it cannot overwrite a later `statusChanged` event.
-      setState({ permissions: await overlay.getPermissions() });
+      await getState().refreshPermissions();
+      // The report is applied on arrival, so it cannot overwrite a later `statusChanged` event.
       setState({ statusReport: await overlay.getStatus() });
     },
 
@@ -50,11 +53,11 @@ export function createOverlaySlice({ overlay, getState, setState }: SliceContext
     },
 
     requestNotificationPermissionOnce: async () => {
-      const { appState, cacheAppState, refreshOverlay } = getState();
+      const { appState, cacheAppState, refreshPermissions } = getState();
       if (appState.notificationPromptShown) return;
       cacheAppState({ notificationPromptShown: true });
       await overlay.requestNotificationPermission();
-      await refreshOverlay();
+      await refreshPermissions();
     },
   };
 }

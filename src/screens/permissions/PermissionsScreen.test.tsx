@@ -51,3 +51,15 @@ test.each([/80% strength/, /under the status bar/, /lock screen/, /ignore taps/]
     expect(screen.getByText(text)).toBeOnTheScreen();
   },
 );
+
+test("a grant in split screen is shown without a return to the app", async () => {
+  const { overlay } = await renderApp({
+    path: "/permissions",
+    appState: { notificationPromptShown: true },
+    device: { overlayEnabled: true },
+  });
+
+  await performAction(() => overlay.setPermission("drawOverApps", true));
+
+  expect(within(screen.getByLabelText("Draw over apps")).getByText("Granted")).toBeOnTheScreen();
+});
