@@ -39,7 +39,6 @@ function SwitchGraphic({ isOn }: { isOn: boolean }): ReactNode {
   const thumbStyle = useAnimatedStyle(() => {
     const timing = { duration: TRANSITION_DURATION_MS };
     return {
-      width: THUMB_SIZE,
       transform: [
         { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, timing) },
         { scale: withTiming(isOn ? 1 : OFF_THUMB_SCALE, timing) },
@@ -48,7 +47,7 @@ function SwitchGraphic({ isOn }: { isOn: boolean }): ReactNode {
   });
   return (
     <Track $isOn={isOn}>
-      <Animated.View style={thumbStyle}>
+      <Animated.View style={[{ width: THUMB_SIZE }, thumbStyle]}>
         <Circle $size={THUMB_SIZE} $color={isOn ? colors.onPrimary : colors.secondary} />
       </Animated.View>
     </Track>
