@@ -2,6 +2,7 @@ import { expect, test } from "@playwright/test";
 import initializeCanvasKit, { type CanvasKit } from "canvaskit-wasm";
 import * as fc from "fast-check";
 
+import { getDisplaySize } from "../../src/geometry/displayCalibration";
 import { lookSettingsArbitrary, PROPERTY_SEED } from "../../test/arbitraries";
 import { createLook } from "../../test/looks";
 import { recordFrames, type Recording } from "../../tools/kotlin/recordFrames";
@@ -26,8 +27,8 @@ test.beforeAll(async () => {
 
 PARITY_CASES.forEach(({ title, request: { look, display, phases } }, caseIndex) => {
   test(`the overlay matches the preview for ${title}`, async ({ page }) => {
-    const { widthPx, heightPx, density, rotation } = display;
-    const size = { width: widthPx / density, height: heightPx / density };
+    const { rotation } = display;
+    const size = getDisplaySize(display);
     const maxDifference = look.haloOn ? MAX_DIFFERENCE : MAX_DIFFERENCE_WITHOUT_HALO;
 
     for (const [frameIndex, phase] of phases.entries()) {

@@ -24,7 +24,11 @@ export const DEFAULT_HOLE_Y = 24;
 const MAX_HOLE_ASPECT_RATIO = 1.2;
 
 /** Returns the display's size in dp as it is currently rotated. */
-export function getDisplaySize({ widthPx, heightPx, density }: DisplayInfo): Size {
+export function getDisplaySize({
+  widthPx,
+  heightPx,
+  density,
+}: Pick<DisplayInfo, "widthPx" | "heightPx" | "density">): Size {
   return { width: widthPx / density, height: heightPx / density };
 }
 
