@@ -67,7 +67,8 @@ function ColorForm({ color, onChange, onDone, onCancel }: ColorFormProps): React
           keyboardType="visible-password"
           autoCapitalize="characters"
           autoCorrect={false}
-          selectTextOnFocus
+          // On Android, a layout pass while this is set would select a partly typed code.
+          selectTextOnFocus={isValid}
           onChangeText={enterColor}
         />
         <QuickSwatches value={hexText} onChange={enterColor} />
